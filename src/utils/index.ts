@@ -1,0 +1,6 @@
+export * from './async';
+export * from './calendar';
+export * from './failures';
+export * from './format';
+export * from './limits';
+export * from './lists';

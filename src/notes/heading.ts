@@ -1,0 +1,34 @@
+import { countUnspacedLetters, sliceWhole } from '../text';
+import type { Instant } from '../types';
+import { formatDayMonth } from '../utils';
+
+const HEADING_LENGTH = 30;
+
+export function datedTitle(word: string, date: Date | Instant): string {
+  return `${word} — ${formatDayMonth(date)}`;
+}
+
+const firstLine = (text: string): string => /^[^\n]*/.exec(text.trimStart())![0].trimEnd();
+
+function openingWords(line: string): string {
+  // Chinese and Japanese letters are twice as wide.
+  const room = countUnspacedLetters(line.slice(0, HEADING_LENGTH))
+    ? HEADING_LENGTH / 2
+    : HEADING_LENGTH;
+  if (line.length <= room) return line;
+  const lastSpace = line.lastIndexOf(' ', room);
+  return lastSpace > 0 ? line.slice(0, lastSpace) : sliceWhole(line, 0, room);
+}
+
+/** What a note is called, and the line that follows. `opening` is the start of its plain body. */
+export function headingOf(note: { title: string; opening: string; createdAt: Instant }): {
+  heading: string;
+  line: string;
+} {
+  const text = note.opening.trimStart();
+  const title = note.title.trim();
+  if (title || !text)
+    return { heading: title || datedTitle('Note', note.createdAt), line: firstLine(text) };
+  const heading = openingWords(firstLine(text));
+  return { heading, line: firstLine(text.slice(heading.length)) };
+}

@@ -1,0 +1,4 @@
+export * from './format';
+export * from './readBackup';
+export * from './restoreBackup';
+export * from './writeBackup';

@@ -1,0 +1,56 @@
+// Codes are stored and exported, so they never change.
+// prettier-ignore
+const ROWS = [
+  // code, name, icon, measure, target, description
+  ['notes-1', 'First note', 'sprout', 'notes', 1, 'Make your first note.'],
+  ['notes-10', '10 notes', 'leaf', 'notes', 10, 'Make 10 notes.'],
+  ['notes-50', '50 notes', 'notebook', 'notes', 50, 'Make 50 notes.'],
+  ['notes-100', '100 notes', 'book', 'notes', 100, 'Make 100 notes.'],
+  ['notes-500', '500 notes', 'tree', 'notes', 500, 'Make 500 notes.'],
+  ['notes-1000', '1,000 notes', 'forest', 'notes', 1000, 'Make 1,000 notes.'],
+  ['streak-3', '3-day streak', 'flame', 'streak', 3, 'Write on 3 days in a row.'],
+  ['streak-7', '7-day streak', 'flame', 'streak', 7, 'Write on 7 days in a row.'],
+  ['streak-14', '14-day streak', 'flame', 'streak', 14, 'Write on 14 days in a row.'],
+  ['streak-30', '30-day streak', 'medal', 'streak', 30, 'Write on 30 days in a row.'],
+  ['streak-100', '100-day streak', 'trophy', 'streak', 100, 'Write on 100 days in a row.'],
+  ['streak-365', 'A whole year', 'crown', 'streak', 365, 'Write on 365 days in a row.'],
+  ['words-1000', '1,000 words', 'pencil', 'words', 1000, 'Write 1,000 words in all.'],
+  ['words-10000', '10,000 words', 'feather', 'words', 10_000, 'Write 10,000 words in all.'],
+  ['words-50000', '50,000 words', 'scroll', 'words', 50_000, 'Write 50,000 words in all.'],
+  ['words-100000', '100,000 words', 'book', 'words', 100_000, 'Write 100,000 words in all.'],
+  ['words-500000', '500,000 words', 'library', 'words', 500_000, 'Write 500,000 words in all.'],
+  ['sessions-1', 'First words', 'mic', 'sessions', 1, 'Finish your first dictation.'],
+  ['sessions-25', '25 dictations', 'mic', 'sessions', 25, 'Finish 25 dictations.'],
+  ['sessions-100', '100 dictations', 'quote', 'sessions', 100, 'Finish 100 dictations.'],
+  ['minutes-10', '10 minutes', 'timer', 'minutes', 10, 'Dictate for 10 minutes in all.'],
+  ['minutes-60', 'One hour', 'clock', 'minutes', 60, 'Dictate for 60 minutes in all.'],
+  ['hours-10', '10 hours', 'clock', 'hours', 10, 'Dictate for 10 hours in all.'],
+  ['hours-50', '50 hours', 'hourglass', 'hours', 50, 'Dictate for 50 hours in all.'],
+  ['session-5', 'In the flow', 'wind', 'sessionMinutes', 5, 'Dictate for 5 minutes in one session.'],
+  ['session-30', 'Long haul', 'mountain', 'sessionMinutes', 30, 'Dictate for 30 minutes in one session.'],
+  ['day-500', 'Good day', 'sun', 'dayWords', 500, 'Write 500 words in one day.'],
+  ['day-1000', 'Great day', 'zap', 'dayWords', 1000, 'Write 1,000 words in one day.'],
+  ['day-5000', 'Epic day', 'rocket', 'dayWords', 5000, 'Write 5,000 words in one day.'],
+  ['days-50', 'Regular', 'calendar', 'days', 50, 'Write on 50 different days.'],
+  ['morning-1000', 'Early bird', 'sunrise', 'morningWords', 1000, 'Write 1,000 words between 5:00 and 12:00.'],
+  ['night-1000', 'Night owl', 'moon', 'nightWords', 1000, 'Write 1,000 words between 22:00 and 5:00.'],
+  ['folders-5', '5 folders', 'folder', 'folders', 5, 'Keep 5 folders.'],
+  ['tags-10', '10 tags', 'tag', 'tags', 10, 'Use 10 different tags.'],
+  ['favorites-5', '5 favorites', 'star', 'favoriteNotes', 5, 'Mark 5 notes as favorites.'],
+  ['pinned-1', 'Top of the pile', 'pin', 'pinnedNotes', 1, 'Pin a note.'],
+  ['locked-1', 'For your eyes', 'lock', 'lockedNotes', 1, 'Lock a note.'],
+  ['memos-1', 'On the record', 'waveform', 'memos', 1, 'Record a voice memo.'],
+  ['templates-1', 'Your own mold', 'template', 'ownTemplates', 1, 'Save a note as a template.'],
+  ['backups-1', 'First backup', 'shield', 'backups', 1, 'Export a backup.'],
+] as const;
+
+export const ACHIEVEMENTS = ROWS.map(([code, name, icon, measure, target, description]) => ({
+  code,
+  name,
+  icon,
+  measure,
+  target,
+  description,
+}));
+
+export type AchievementSpec = (typeof ACHIEVEMENTS)[number];

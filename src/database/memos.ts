@@ -29,6 +29,13 @@ export function unownedRecordings(sql: Sql, paths: readonly string[]): Promise<s
   );
 }
 
+/** Marks files for removal. Deleting a memo's row does this by itself. */
+export function purgeRecordings(sql: Sql, paths: readonly string[]): Promise<void> {
+  return sql.run('INSERT OR IGNORE INTO purgedRecordings SELECT value FROM json_each(?)', [
+    JSON.stringify(paths),
+  ]);
+}
+
 export function listPurgedRecordings(sql: Sql): Promise<string[]> {
   return selectColumn(sql, 'SELECT filePath FROM purgedRecordings');
 }

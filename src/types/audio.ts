@@ -32,7 +32,7 @@ export interface Sound {
 
 export interface Speaker {
   play(uri: string, fromMs: number, onReading: (reading: SoundReading) => void): Promise<Sound>;
-  /** A recording's length, or null if it cannot be played. */
+  /** A recording's length, or null if it cannot be played. Rejects if the player gives no answer. */
   measure(uri: string): Promise<number | null>;
 }
 

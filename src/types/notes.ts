@@ -26,21 +26,25 @@ export interface Note extends NoteFacts {
 
 export type NoteText = Pick<Note, 'title' | 'body'>;
 
+interface GuardedNote extends NoteFacts {
+  /** True when the lock has withheld its text, tags and memo. */
+  isConcealed?: boolean;
+}
+
 /** What the list needs to draw a row. */
-export interface NoteSummary extends NoteFacts {
+export interface NoteSummary extends GuardedNote {
   /** The row's number in this database. It breaks ties in the list's order. */
   seq: number;
   /** The start of the plain body. */
   opening: string;
   tags: string[];
   memoMs: number | null;
-  /** True when the lock has withheld the opening, the tags and the memo. */
-  isConcealed?: boolean;
+
   /** In search results, the first match in the body among its neighbours. */
   excerpt?: string;
 }
 
-export interface NoteDetail extends NoteFacts {
+export interface NoteDetail extends GuardedNote {
   tags: string[];
   memo: AudioMemo | null;
 }

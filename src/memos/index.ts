@@ -1,0 +1,3 @@
+export * from './memoPlayer';
+export * from './memoRecording';
+export * from './recordingFiles';

@@ -11,7 +11,8 @@ const CLUSTER = /[^][\p{M}\uff9e\uff9f\u1160-\u11ff]*/gu;
 /** Where a term that stands at `at` in the folded text stands in the text itself. */
 function unfold(text: string, term: string, at: number): TextRange {
   const end = at + term.length;
-  if (fold(text.slice(0, at)).length === at && fold(text.slice(at, end)) === term) {
+  const isInPlace = fold(text.slice(0, at)).length === at && fold(text.slice(at, end)) === term;
+  if (isInPlace && !/\p{M}/u.test(text.charAt(at) + text.charAt(end))) {
     return { start: at, end };
   }
   let start = 0;

@@ -1,0 +1,66 @@
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type AudioStatus,
+} from 'expo-audio';
+import type { Speaker } from '../types';
+import { orAfter } from '../utils';
+
+const LOAD_TIMEOUT_MS = 3000;
+
+function dispose(player: AudioPlayer): void {
+  player.removeAllListeners('playbackStatusUpdate');
+  player.pause();
+  player.release();
+}
+
+/** Null if the player rejects the file. */
+async function load(uri: string): Promise<AudioPlayer | null> {
+  // Otherwise iOS ends the audio session just after a pause, and with it a dictation that has begun.
+  const player = createAudioPlayer({ uri }, { updateInterval: 200, keepAudioSessionActive: true });
+  const settled = new Promise<AudioStatus | null>((resolve) => {
+    player.addListener(
+      'playbackStatusUpdate',
+      (status) => (status.isLoaded || status.error) && resolve(status),
+    );
+  });
+  const status = await orAfter(LOAD_TIMEOUT_MS, null, settled);
+  if (player.isLoaded && !status?.error) return player;
+  dispose(player);
+  if (!status) throw new Error('The audio player did not answer.');
+  return null;
+}
+
+export const speaker: Speaker = {
+  async measure(uri) {
+    const player = await load(uri);
+    if (!player) return null;
+    const durationMs = Math.round(player.duration * 1000);
+    dispose(player);
+    return durationMs;
+  },
+  async play(uri, fromMs, onReading) {
+    // Dictation leaves iOS in a mode in which playback is quiet.
+    await setAudioModeAsync({
+      allowsRecording: false,
+      playsInSilentMode: true,
+      interruptionMode: 'doNotMix',
+    });
+    const player = await load(uri);
+    if (!player) throw new Error('This recording cannot be played.');
+    const seek = (positionMs: number): Promise<void> => player.seekTo(positionMs / 1000, 0, 0);
+    await seek(fromMs);
+    player.addListener('playbackStatusUpdate', (status) =>
+      onReading({
+        // Android is not "playing" for a moment after each seek.
+        isPlaying: status.playing || status.isBuffering,
+        hasEnded: status.didJustFinish,
+        hasFailed: !!status.error,
+        positionMs: status.currentTime * 1000,
+      }),
+    );
+    player.play();
+    return { seek, close: () => dispose(player) };
+  },
+};

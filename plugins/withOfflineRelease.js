@@ -1,0 +1,26 @@
+const fs = require('node:fs/promises');
+const path = require('node:path');
+const { withDangerousMod } = require('expo/config-plugins');
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
+`;
+
+/**
+ * Takes the INTERNET permission out of Android release builds. `blockedPermissions` would take
+ * it from debug builds too, which need it to reach Metro.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+module.exports = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const folder = path.join(modConfig.modRequest.platformProjectRoot, 'app', 'src', 'release');
+      await fs.mkdir(folder, { recursive: true });
+      await fs.writeFile(path.join(folder, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return modConfig;
+    },
+  ]);

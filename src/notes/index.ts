@@ -8,3 +8,4 @@ export * from './retention';
 export * from './saving';
 export * from './tags';
 export * from './templates';
+export { linesIn } from './splices';

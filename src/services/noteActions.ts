@@ -1,7 +1,17 @@
 import { findNote, type NotePatch } from '../database';
-import { addNote, changeNote, newNote, tagNote, titleFromPattern, untagNote } from '../notes';
+import {
+  addNote,
+  changeNote,
+  DATE_PLACEHOLDER,
+  newNote,
+  tagNote,
+  titleFromPattern,
+  untagNote,
+  type Templates,
+} from '../notes';
+import { tidyName } from '../text';
 import type { Template } from '../types';
-import { instantNow } from '../utils';
+import { instantNow, Refusal } from '../utils';
 import type { Core } from './core';
 
 /** Those that give a boolean may ask for an unlock, and say whether they went ahead. */
@@ -14,6 +24,7 @@ export interface NoteActions {
   ): Promise<void>;
   addTag(id: string, typed: string): Promise<void>;
   removeTag(id: string, name: string): Promise<void>;
+  saveAsTemplate(id: string, name: string): Promise<void>;
   addLock(id: string): Promise<void>;
   removeLock(id: string): Promise<boolean>;
   trash(id: string): Promise<boolean>;
@@ -22,7 +33,10 @@ export interface NoteActions {
   closeEditor(id: string): Promise<void>;
 }
 
-export function createNoteActions({ db, device, lock, drafts, purger }: Core): NoteActions {
+export function createNoteActions(
+  { db, device, lock, drafts, reader, purger }: Core,
+  templates: Templates,
+): NoteActions {
   const { newId } = device.system;
   const change = (id: string, patch: NotePatch): Promise<void> =>
     db.write((sql) => changeNote(sql, id, patch));
@@ -54,6 +68,14 @@ export function createNoteActions({ db, device, lock, drafts, purger }: Core): N
     arrange: change,
     addTag: (id, typed) => db.write((sql) => tagNote(sql, id, typed, newId())),
     removeTag: (id, name) => db.write((sql) => untagNote(sql, id, name)),
+    async saveAsTemplate(id, name) {
+      if ((await reader.detail(id))?.isLocked)
+        throw new Refusal(
+          'A template has no lock, so a locked note cannot become one. Remove its lock first.',
+        );
+      const { body } = (await reader.draft(id)).getState().text;
+      await templates.save({ name, titlePattern: `${tidyName(name)} — ${DATE_PLACEHOLDER}`, body });
+    },
     async addLock(id) {
       await lock.spare(id);
       await change(id, { isLocked: true });

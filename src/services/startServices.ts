@@ -40,6 +40,7 @@ export interface Services {
 export async function startServices(device: Device): Promise<Services> {
   const core = await openCore(device);
   const { db, preferences, lock, reader } = core;
+  const templates = createTemplates(db, device.system.newId);
   const habits = createHabits(core);
   const recovery = await recoverUnfinished(core);
   await tidyUp(core);
@@ -52,9 +53,9 @@ export async function startServices(device: Device): Promise<Services> {
     lock,
     reader,
     habits,
-    notes: createNoteActions(core),
+    notes: createNoteActions(core, templates),
     folders: createFolders(db, device.system.newId),
-    templates: createTemplates(db, device.system.newId),
+    templates,
     sharing: createNoteSharing(core),
     dictations: createDictations(core),
     memos: createVoiceMemos(core),

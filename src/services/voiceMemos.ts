@@ -19,7 +19,7 @@ export interface MemoJob {
 
 export interface VoiceMemos {
   record(folderId: string | null): MemoJob;
-  hasAudio(memo: AudioMemo): Promise<boolean>;
+  hasAudio(filePath: string): Promise<boolean>;
   playerFor(noteId: string): MemoPlayer;
 }
 
@@ -53,7 +53,7 @@ export function createVoiceMemos(core: Core): VoiceMemos {
   const { device, floor, lock } = core;
 
   return {
-    hasAudio: async (memo) => (await device.recordings.find(memo.filePath)) !== null,
+    hasAudio: async (filePath) => (await device.recordings.find(filePath)) !== null,
 
     record(folderId) {
       const recording: MemoRecording = createMemoRecording(device, () =>

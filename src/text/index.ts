@@ -1,3 +1,4 @@
+export * from './blocks';
 export * from './clean';
 export * from './emphasis';
 export * from './fold';

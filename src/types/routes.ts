@@ -1,3 +1,5 @@
+import type { Template } from './notes';
+
 export type TabRoutes = {
   Notes: undefined;
   Insights: undefined;
@@ -15,7 +17,7 @@ export type StackRoutes = {
   VoiceMemo: { folderId: string | null };
   Folders: undefined;
   Templates: { folderId: string | null };
-  TemplateEditor: { templateId: string };
+  TemplateEditor: { template: Template };
   Vocabulary: undefined;
   Privacy: undefined;
   Licences: undefined;

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
-import type { Instant } from '../types';
+import { parseISO } from 'date-fns/parseISO';
+import type { Day, Instant } from '../types';
 import { daysBetween, localDay } from './calendar';
 
 const numbers = new Intl.NumberFormat('en-US');
@@ -8,9 +9,13 @@ export function formatNumber(value: number): string {
   return numbers.format(value);
 }
 
+export function nounFor(count: number, noun: string): string {
+  return count === 1 ? noun : `${noun}s`;
+}
+
 /** "1 word", "1,286 words". */
 export function counted(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${nounFor(count, noun)}`;
 }
 
 function clockParts(ms: number): [hours: number, minutes: number, seconds: number] {
@@ -37,6 +42,16 @@ export function formatDayMonth(date: Date | Instant): string {
   return format(date, 'd MMM');
 }
 
+/** "12 Mar 2027". */
+export function formatDate(instant: Instant): string {
+  return format(instant, 'd MMM yyyy');
+}
+
+/** A day has no time zone, so it is read as a local date. */
+export function formatDay(day: Day, pattern: string): string {
+  return format(parseISO(day), pattern);
+}
+
 const daysSince = (instant: Instant): number =>
   daysBetween(localDay(new Date(instant)), localDay(new Date()));
 
@@ -46,7 +61,7 @@ export function formatWhen(instant: Instant): string {
   if (age === 0) return format(instant, 'HH:mm');
   if (age > 0 && age < 7) return format(instant, 'EEE');
   const isThisYear = new Date(instant).getFullYear() === new Date().getFullYear();
-  return isThisYear ? formatDayMonth(instant) : format(instant, 'd MMM yyyy');
+  return isThisYear ? formatDayMonth(instant) : formatDate(instant);
 }
 
 /** "today", "yesterday", "3 days ago". */

@@ -1,0 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { StackRoutes } from '../types';
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export function useStack(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+}

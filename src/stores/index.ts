@@ -1,0 +1,4 @@
+export * from './appStores';
+export * from './noteList';
+export * from './notices';
+export * from './overlays';

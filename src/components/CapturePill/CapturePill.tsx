@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useApp, useIsKeyboardUp, useStack } from '../../hooks';
+import { IconButton } from '../IconButton';
+import { IconWell } from '../IconWell';
+import { Touchable } from '../Touchable';
+import { useStyles } from './CapturePill.styles';
+
+/** The room that a list leaves at its end, so that the pill covers no row for good. */
+export const PILL_CLEARANCE = 112;
+
+/** The three ways to start a note. Each puts it in this folder. */
+export function CapturePill({ folderId }: { folderId: string | null }): ReactElement | null {
+  const { notes, overlays } = useApp();
+  const { navigate } = useStack();
+  const styles = useStyles();
+  if (useIsKeyboardUp()) return null;
+
+  const offerNewNote = (): void =>
+    overlays.offer({
+      title: 'New note',
+      commands: [
+        {
+          label: 'Blank',
+          icon: 'blank',
+          run: async () => navigate('Editor', { noteId: await notes.create(folderId) }),
+        },
+        { label: 'Template', icon: 'template', run: () => navigate('Templates', { folderId }) },
+      ],
+    });
+
+  return (
+    <View style={styles.pill}>
+      <IconButton
+        name="waveform"
+        label="Record voice memo"
+        onPress={() => navigate('VoiceMemo', { folderId })}
+      />
+      <Touchable
+        aria-label="Start dictation"
+        onPress={() => navigate('Dictation', { mode: 'new', folderId })}
+      >
+        <IconWell name="mic" tone="solid" size={68} />
+      </Touchable>
+      <IconButton name="add" label="New note" onPress={offerNewNote} />
+    </View>
+  );
+}

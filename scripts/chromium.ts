@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import type { LaunchOptions } from '@playwright/test';
+import sirv from 'sirv';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+
+export function launchOptions(...extraArgs: string[]): LaunchOptions {
+  const onPath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((folder: string) => NAMES.map((name) => path.join(folder, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
+  return {
+    executablePath,
+    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', ...extraArgs],
+  };
+}
+
+/** Serves what `npm run build:web` made, on a free port of this machine. */
+export async function serveWebBuild(): Promise<{ url: string; close(): void }> {
+  const server = createServer(sirv('dev/dist'));
+  await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => void server.close(),
+  };
+}

@@ -1,0 +1,77 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  LiveTranscript,
+  Margins,
+  MemoBar,
+  NotePreview,
+  PrivacyBanner,
+  Stack,
+} from '../../components';
+import { useApp, useIsKeyboardUp, useStarted } from '../../hooks';
+import type { NoteDetail } from '../../types';
+import { BodyInput, type BodyHandle } from './BodyInput';
+import { EditorHeader } from './EditorHeader';
+import { styles } from './EditorScreen.styles';
+import { EditorStatus } from './EditorStatus';
+import { EditorToolbar, type EditorView } from './EditorToolbar';
+import { FindAndReplace } from './FindAndReplace';
+import { NoteLabels } from './NoteLabels';
+import { TitleInput } from './TitleInput';
+import { useTranscription } from './useTranscription';
+
+export function OpenNote({ note }: { note: NoteDetail }): ReactElement | null {
+  const { reader } = useApp();
+  const draft = useStarted(() => reader.draft(note.id));
+  const [chosenView, setView] = useState<EditorView>('write');
+  const { job: transcription, transcribe } = useTranscription(note.id);
+  const isKeyboardUp = useIsKeyboardUp();
+  const body = useRef<BodyHandle>(null);
+  if (!draft) return null;
+
+  const view = transcription ? null : chosenView;
+  const format: BodyHandle['format'] | undefined =
+    view === 'write' ? (change) => body.current?.format(change) : undefined;
+  return (
+    <>
+      <EditorHeader note={note} draft={draft} format={format} />
+      <TitleInput draft={draft} onDone={() => format?.((field) => field)} />
+      <View style={isKeyboardUp && styles.hidden}>
+        <NoteLabels note={note} />
+        <Margins>
+          {note.memo && (
+            <MemoBar memo={note.memo}>
+              <Button
+                tone="link"
+                label={transcription ? 'Cancel' : 'Transcribe'}
+                onPress={transcription?.cancel ?? transcribe}
+              />
+            </MemoBar>
+          )}
+          {transcription && <PrivacyBanner privacy={transcription.privacy} />}
+        </Margins>
+      </View>
+      {/* It stays mounted, so that it keeps its place and its caret. */}
+      <Stack fills style={view !== 'write' && styles.hidden}>
+        <BodyInput
+          ref={body}
+          draft={draft}
+          autoFocus={!note.memo && !note.title && note.wordCount === 0}
+        />
+      </Stack>
+      {view === 'preview' && <NotePreview draft={draft} />}
+      {transcription && (
+        <LiveTranscript speech={transcription.hearing} placeholder="Listening to the recording…" />
+      )}
+      {view === 'find' ? (
+        <FindAndReplace draft={draft} onClose={() => setView('write')} />
+      ) : (
+        <EditorStatus note={note} draft={draft} />
+      )}
+      {view && view !== 'find' && (
+        <EditorToolbar noteId={note.id} view={view} onView={setView} format={format} />
+      )}
+    </>
+  );
+}

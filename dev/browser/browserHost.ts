@@ -1,14 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { speaker } from '../../src/device/speaker';
-import type { SpeechLibrary } from '../../src/device/speechLibrary';
 import { createDatabaseOpener } from '../../src/device/sqlite';
 import type { Transfers, Weekday } from '../../src/types';
-import type { ConditionStore } from '../phone/conditions';
+import { Refusal } from '../../src/utils';
 import type { Host } from '../phone/simulatedPhone';
 import { browserRecordings } from './browserRecordings';
+import { switchableSpeech } from './realMicrophone';
 
 function firstWeekday(): Weekday {
   const locale = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale) as {
@@ -22,27 +21,20 @@ function download(name: string, parts: BlobPart[]): void {
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
-/** Each run goes to the browser's own recognizer if the panel asks for that as the run starts. */
-function withRealMicrophone(standIn: SpeechLibrary, conditions: ConditionStore): SpeechLibrary {
-  const real: SpeechLibrary = ExpoSpeechRecognitionModule;
-  let inUse = standIn;
-  return {
-    ...standIn,
-    addListener(name, listener) {
-      const subscriptions = [standIn, real].map((library) => library.addListener(name, listener));
-      return { remove: () => subscriptions.forEach((each) => each.remove()) };
-    },
-    stop: () => inUse.stop(),
-    abort: () => inUse.abort(),
-    start(options) {
-      inUse = conditions.getState().realMicrophone && !options.audioSource ? real : standIn;
-      inUse.start(options);
-    },
-  };
+/** The browser lets one tab at a time open the database. This one keeps its claim until it closes. */
+function claimDatabase(): Promise<boolean> {
+  return new Promise((resolve) => {
+    const keep = (): Promise<never> => new Promise(() => resolve(true));
+    navigator.locks
+      .request('sayleaf', { signal: AbortSignal.timeout(2000) }, keep)
+      .catch(() => resolve(false));
+  });
 }
 
 /** Whatever is shared becomes a download. */
 export function createBrowserHost(): Host {
+  const isOnlyTab = claimDatabase();
+  const open = createDatabaseOpener();
   const outbox = new Map<string, Blob[]>();
 
   function post(name: string, parts: Blob[]): { name: string; uri: string } {
@@ -74,8 +66,11 @@ export function createBrowserHost(): Host {
     speaker,
     transfers,
     recordings: browserRecordings,
-    openDatabase: createDatabaseOpener(),
-    wrapSpeech: withRealMicrophone,
+    async openDatabase() {
+      if (await isOnlyTab) return open();
+      throw new Refusal('Sayleaf is open in another tab. Close that tab, then reload this page.');
+    },
+    wrapSpeech: switchableSpeech,
     system: { newId: randomUUID, languageTags: () => [...navigator.languages], firstWeekday },
     storeRecording: (wave) => URL.createObjectURL(new Blob([wave], { type: 'audio/wav' })),
     sharing: {

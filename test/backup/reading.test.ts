@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readBackup } from '../../src/backup';
 import { launch } from '../support/app';
 import { backup, fullBackup, note } from '../support/backups';

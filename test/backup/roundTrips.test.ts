@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import fs from 'node:fs';
 import { writeBackup } from '../../src/backup';
 import { cleanText } from '../../src/text';

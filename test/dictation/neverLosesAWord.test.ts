@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { discardPhones, launch, wait } from '../support/app';
 
 const step = fc.oneof(

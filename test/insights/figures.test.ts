@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { bestBandOf, bestWeekdayOf } from '../../src/insights';
 import { shiftDay } from '../../src/utils';
 import { discardPhones, launch, skipDays, wait } from '../support/app';

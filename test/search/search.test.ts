@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fold, foldedTerms, markTerms } from '../../src/text';
 import { discardPhones, launch } from '../support/app';
 

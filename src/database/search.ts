@@ -6,7 +6,7 @@ import { insertRows, LIST, orUpdate } from './statements';
 export interface StampedSignature {
   stamp: number;
   seq: number;
-  signature: Uint8Array;
+  signature: string;
 }
 
 /** A matching note, and the passage of its body with the first match (`length` 0 if none). */

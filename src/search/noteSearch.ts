@@ -25,7 +25,7 @@ export interface NoteSearch {
 interface Catalogue {
   key: string;
   seqs: number[];
-  signatures: Uint8Array[];
+  signatures: string[];
 }
 
 const SIGNATURES_PER_READ = 1000;
@@ -35,7 +35,7 @@ const SIGNATURES_PER_READ = 1000;
  * nearly every note that lacks a term, and SQLite confirms the rest.
  */
 export function createNoteSearch(db: Database): NoteSearch {
-  const signatureBySeq = new Map<number, Uint8Array>();
+  const signatureBySeq = new Map<number, string>();
   let newestStamp = 0;
   let catalogue: Catalogue | undefined;
 

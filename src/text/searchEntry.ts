@@ -14,7 +14,7 @@ export interface SearchEntry {
   words: string;
   /** Leads from a match in `words` back to the passage of the body that first used it. */
   passages: PassageEnd[];
-  signature: Uint8Array;
+  signature: string;
 }
 
 // About 300 characters, run on to the end of a nearby line, or else of the word.

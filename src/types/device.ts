@@ -10,7 +10,7 @@ export interface Observable<State> {
   subscribe(listener: (state: State, previous: State) => void): Unsubscribe;
 }
 
-export type SqlValue = string | number | Uint8Array | null;
+export type SqlValue = string | number | null;
 
 export interface Sql {
   /** Runs several statements that take no parameters. */

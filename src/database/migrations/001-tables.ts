@@ -57,7 +57,7 @@ const SEARCH = `
   CREATE TABLE searchSignatures (
     stamp INTEGER PRIMARY KEY AUTOINCREMENT,
     seq INTEGER NOT NULL UNIQUE REFERENCES notes ON DELETE CASCADE,
-    signature BLOB NOT NULL
+    signature TEXT NOT NULL
   );
 `;
 

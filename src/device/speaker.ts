@@ -53,8 +53,8 @@ export const speaker: Speaker = {
     await seek(fromMs);
     player.addListener('playbackStatusUpdate', (status) =>
       onReading({
-        // Android is not "playing" for a moment after each seek.
-        isPlaying: status.playing || status.isBuffering,
+        // `status.playing` is false for a moment after each seek.
+        isPlaying: !player.paused || status.isBuffering,
         hasEnded: status.didJustFinish,
         hasFailed: !!status.error,
         positionMs: status.currentTime * 1000,

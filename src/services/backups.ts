@@ -5,7 +5,7 @@ import {
   type RestoreMode,
   type RestoreReport,
 } from '../backup';
-import { countNotesAndMemos, firstNoteTimeIfChanged } from '../database';
+import { countNotesAndMemos, firstNoteTimeIfChanged, readSettings } from '../database';
 import { awardAchievements, readStandings } from '../insights';
 import type { Instant } from '../types';
 import { DAY_MS, instantNow } from '../utils';
@@ -107,7 +107,7 @@ export function createBackups(core: Core, habits: Habits): Backups {
     },
 
     async isReminderDue() {
-      const { lastBackupAt, reminderDismissedAt } = preferences.getState();
+      const { lastBackupAt = null, reminderDismissedAt = null } = await db.read(readSettings);
       const firstNoteAt = await db.read((sql) => firstNoteTimeIfChanged(sql, lastBackupAt));
       const isLongAgo = (time: Instant | null): boolean =>
         !time || Date.now() - Date.parse(time) >= REMINDER_DAYS * DAY_MS;

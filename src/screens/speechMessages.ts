@@ -13,7 +13,7 @@ export const FAULT_MESSAGES: Record<SpeechFault, string> = {
   microphone:
     'The microphone could not be used. Check your headset, and close other apps that record.',
   unresponsive: 'The speech service stopped answering.',
-  interrupted: 'It was interrupted by a call or by leaving the app.',
+  interrupted: 'It was interrupted before the end.',
   permission: 'Sayleaf is not allowed to use the microphone or speech recognition.',
   'service-off':
     'Speech recognition is turned off on this phone. Turn on Dictation or voice input in its settings.',

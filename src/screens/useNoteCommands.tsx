@@ -43,8 +43,8 @@ export function useNoteCommands(
 
   async function trash(): Promise<void> {
     if (!(await notes.trash(id))) return;
-    notices.tell('Moved to Recently Deleted', 'trash');
     onTrashed?.();
+    notices.tell('Moved to Recently Deleted', 'trash');
   }
 
   const confirmed = (

@@ -5,27 +5,35 @@ import { Card } from '../Card';
 import { Margins } from '../Margins';
 import { Sheet, type Closable } from '../Sheet';
 import { Stack } from '../Stack';
+import { useStyles } from './CommandsSheet.styles';
 
 const UNSEEN_MARKS: Partial<Record<MarkName, string>> = {
   line: 'Line break',
   paragraph: 'Blank line',
 };
 
-function entry(phrases: readonly string[], effect: string): ReactElement {
-  return (
-    <Stack key={effect} accessible isRow gap="md">
-      <AppText fills>{phrases.map((phrase) => `“${phrase}”`).join(', ')}</AppText>
-      <AppText kind={effect.length === 1 ? 'heading' : 'label'} color="accent">
-        {effect}
-      </AppText>
-    </Stack>
-  );
-}
-
 /** Everything that can be said in a language, from the table that dictation obeys. */
 export function CommandsSheet({ table, onClose }: Closable & { table: SpokenTable }): ReactElement {
   const { symbols } = compileSpokenTable(table);
   const names = Object.keys(table.marks) as MarkName[];
+  const styles = useStyles();
+
+  function entry(phrases: readonly string[], effect: string): ReactElement {
+    return (
+      <Stack key={effect} accessible isRow gap="md">
+        <AppText fills>{phrases.map((phrase) => `“${phrase}”`).join(', ')}</AppText>
+        <AppText
+          kind={effect.length === 1 ? 'heading' : 'label'}
+          color="accent"
+          isCentered
+          style={styles.key}
+        >
+          {effect}
+        </AppText>
+      </Stack>
+    );
+  }
+
   return (
     <Sheet title="Voice commands" onClose={onClose}>
       <Margins>

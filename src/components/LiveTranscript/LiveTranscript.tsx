@@ -1,4 +1,4 @@
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
 import type { HearingState } from '../../dictation';
@@ -43,7 +43,7 @@ export function LiveTranscript({ speech, placeholder }: LiveTranscriptProps): Re
   const { text } = useStore(speech, ({ transcript }) => transcript);
   const phrase = useStore(speech, ({ partial }) => partial?.phrase);
   const scroller = useRef<ScrollView>(null);
-  const lastOffset = useRef(0);
+  const lastScroll = useRef({ offset: 0, layout: '' });
   // The first block on screen while the user is reading back. Null while following.
   const [heldBlock, setHeldBlock] = useState<number | null>(null);
 
@@ -63,15 +63,20 @@ export function LiveTranscript({ speech, placeholder }: LiveTranscriptProps): Re
   );
 
   function onScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    // The offset also falls when an old block is dropped, which is not the user reading back.
+    const layout = `${first} ${contentSize.height}`;
+    const isReadingBack =
+      layout === lastScroll.current.layout && contentOffset.y < lastScroll.current.offset;
     if (contentSize.height - layoutMeasurement.height - contentOffset.y < FOLLOW_SLACK)
       setHeldBlock(null);
-    else if (contentOffset.y < lastOffset.current) setHeldBlock(first);
-    lastOffset.current = contentOffset.y;
+    else if (isReadingBack) setHeldBlock(first);
+    lastScroll.current = { offset: contentOffset.y, layout };
   }
 
   function follow(): void {
     if (heldBlock === null) scroller.current?.scrollToEnd({ animated: false });
   }
+  useEffect(follow, [first, heldBlock]);
 
   return (
     <ScrollView

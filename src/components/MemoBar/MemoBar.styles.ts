@@ -1,3 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({ bar: { padding: 6 }, track: { flex: 1 } });
+export const styles = StyleSheet.create({
+  bar: { padding: 6, paddingRight: 10 },
+  track: { flex: 1 },
+});

@@ -18,7 +18,11 @@ export function NoticeSlot({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
     if (!notice) return;
     AccessibilityInfo.announceForAccessibility(notice.text);
     const timer = setTimeout(() => notices.remove(notice), SHOWN_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      // It belongs to this screen, and does not follow the user to the next.
+      notices.remove(notice);
+    };
   }, [notice, notices]);
 
   if (!notice) return null;

@@ -15,5 +15,5 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: CORNER.round,
     backgroundColor: colors.rule,
   },
-  header: { paddingLeft: GAP.xl, paddingRight: GAP.sm },
+  header: { paddingLeft: GAP.lg, paddingRight: GAP.sm },
 }));

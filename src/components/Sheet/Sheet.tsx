@@ -1,4 +1,4 @@
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSystemBack } from '../../hooks';
@@ -13,12 +13,14 @@ export interface Closable {
   onClose(): void;
 }
 
+interface SheetProps extends Closable, PropsWithChildren {
+  title: string;
+  /** Shown beside the title. */
+  aside?: ReactNode;
+}
+
 /** It closes on its button, on a flick down from the grabber, and on the system's Back. */
-export function Sheet({
-  title,
-  onClose,
-  children,
-}: PropsWithChildren<Closable & { title: string }>): ReactElement {
+export function Sheet({ title, aside, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const flick = useMemo(
     () =>
@@ -40,6 +42,7 @@ export function Sheet({
               <AppText role="heading" aria-level={2} kind="heading" numberOfLines={1} fills>
                 {title}
               </AppText>
+              {aside}
               <IconButton name="close" label="Close" onPress={onClose} />
             </Stack>
           </View>

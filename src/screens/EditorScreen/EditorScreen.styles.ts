@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
   hidden: { display: 'none' },
   status: { ...ROW, gap: GAP.xs, paddingHorizontal: GAP.xl, paddingVertical: GAP.sm },
   toolbar: { ...ROW, paddingHorizontal: GAP.sm },
+  transcribing: { ...ROW, justifyContent: 'space-between', paddingHorizontal: GAP.xl },
   append: { marginLeft: 'auto', borderRadius: CORNER.round },
   matches: { flex: 1, minHeight: 2 * TOUCH },
   replace: { flexGrow: 1, paddingHorizontal: GAP.sm },

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import {
   AppText,
   Button,
-  Callout,
   Chip,
   IconButton,
   Margins,
@@ -28,6 +27,18 @@ export function FindAndReplace({ draft, onClose }: Closable & { draft: Draft }):
     ? 'No matches'
     : `${formatNumber(current + 1)} of ${formatNumber(matches.length)}`;
 
+  const outcome = replacedCount !== undefined && (
+    <>
+      <AppText
+        role="status"
+        aria-live="polite"
+        kind="caption"
+        color="inkSoft"
+      >{`${formatNumber(replacedCount)} replaced`}</AppText>
+      <Button tone="link" label="Undo" onPress={find.undo} />
+    </>
+  );
+
   const stepper = (
     <>
       {!!find.wanted && (
@@ -50,13 +61,8 @@ export function FindAndReplace({ draft, onClose }: Closable & { draft: Draft }):
       <View style={styles.matches}>
         <MatchView body={find.body} matches={matches} focusAt={find.focusAt} />
       </View>
-      <Sheet title="Find & Replace" onClose={onClose}>
+      <Sheet title="Find & Replace" aside={outcome} onClose={onClose}>
         <Margins>
-          {replacedCount !== undefined && (
-            <Callout tone="good" icon="check" text={`${formatNumber(replacedCount)} replaced`}>
-              <Button tone="link" label="Undo" onPress={find.undo} />
-            </Callout>
-          )}
           <TextField
             label="Find"
             {...VERBATIM}

@@ -1,7 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
+  BottomBar,
   Button,
+  CaptureStatus,
   LiveTranscript,
   Margins,
   MemoBar,
@@ -35,18 +37,16 @@ export function OpenNote({ note }: { note: NoteDetail }): ReactElement | null {
     view === 'write' ? (change) => body.current?.format(change) : undefined;
   return (
     <>
-      <EditorHeader note={note} draft={draft} format={format} />
-      <TitleInput draft={draft} onDone={() => format?.((field) => field)} />
+      <View style={isKeyboardUp && view === 'find' && styles.hidden}>
+        <EditorHeader note={note} draft={draft} format={format} />
+        <TitleInput draft={draft} onDone={() => format?.((field) => field)} />
+      </View>
       <View style={isKeyboardUp && styles.hidden}>
         <NoteLabels note={note} />
         <Margins>
           {note.memo && (
             <MemoBar memo={note.memo}>
-              <Button
-                tone="link"
-                label={transcription ? 'Cancel' : 'Transcribe'}
-                onPress={transcription?.cancel ?? transcribe}
-              />
+              {!transcription && <Button tone="link" label="Transcribe" onPress={transcribe} />}
             </MemoBar>
           )}
           {transcription && <PrivacyBanner privacy={transcription.privacy} />}
@@ -68,6 +68,12 @@ export function OpenNote({ note }: { note: NoteDetail }): ReactElement | null {
         <FindAndReplace draft={draft} onClose={() => setView('write')} />
       ) : (
         <EditorStatus note={note} draft={draft} />
+      )}
+      {transcription && (
+        <BottomBar style={styles.transcribing}>
+          <CaptureStatus label="Transcribing" isLive />
+          <Button tone="plain" label="Cancel" onPress={transcription.cancel} />
+        </BottomBar>
       )}
       {view && view !== 'find' && (
         <EditorToolbar noteId={note.id} view={view} onView={setView} format={format} />

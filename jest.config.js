@@ -15,16 +15,23 @@ const common = {
   setupFilesAfterEnv: ['<rootDir>/test/support/everyTest.ts'],
 };
 
-const screens = (platform, testMatch) => ({
+const screens = (platform) => ({
   ...common,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch,
+  testMatch: ['<rootDir>/test/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/test/support/nativeViews.ts',
   ],
+  transform: { '\\.mjs$': 'babel-jest' },
+  moduleNameMapper: {
+    // Metro takes the source too. In the CommonJS build, the worklets are not recognized.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+  },
   transformIgnorePatterns: [`node_modules/(?!${SHIPPED_UNCOMPILED.join('|')})`],
 });
 
@@ -37,7 +44,7 @@ module.exports = {
       testEnvironment: '<rootDir>/test/support/zonedEnvironment.js',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
     },
-    screens('ios', ['<rootDir>/test/screens/*.test.tsx']),
-    screens('android', ['<rootDir>/test/screens/*.test.tsx']),
+    screens('ios'),
+    screens('android'),
   ],
 };

@@ -1,0 +1,7 @@
+import { serveWebBuild } from '../../scripts/chromium';
+
+export default async function startServer() {
+  const { url, close } = await serveWebBuild();
+  process.env.SAYLEAF_URL = url;
+  return close;
+}

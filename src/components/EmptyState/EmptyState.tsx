@@ -1,10 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { IconName } from '../../theme';
 import { AppText } from '../AppText';
 import { IconWell } from '../IconWell';
 import { Leaf } from '../Leaf';
 import { Stack } from '../Stack';
 import { styles } from './EmptyState.styles';
+
+const SHORT_SCREEN = 640;
 
 export interface EmptyStateProps extends PropsWithChildren {
   /** The leaf, unless an icon is given. */
@@ -15,9 +18,10 @@ export interface EmptyStateProps extends PropsWithChildren {
 
 /** Says why there is nothing to show. The children are what can be done about it. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const hasRoomForIcon = useWindowDimensions().height > SHORT_SCREEN;
   return (
     <Stack gap="xl" style={styles.area}>
-      {icon ? <IconWell name={icon} size={72} /> : <Leaf />}
+      {icon ? hasRoomForIcon && <IconWell name={icon} size={72} /> : <Leaf />}
       <Stack gap="sm" style={styles.column}>
         <AppText role="heading" aria-level={2} kind="headline" isCentered>
           {title}

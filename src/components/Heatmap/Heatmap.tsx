@@ -12,7 +12,7 @@ import { styles } from './Heatmap.styles';
 
 const PITCH = 12;
 const CELL = 10;
-/** A month's name is about this many weeks wide. */
+/** A month's name is about this many weeks wide. The first also needs a gap before the next. */
 const LABEL_WEEKS = 2;
 
 /** Each month with the number of weeks that end in it. */
@@ -37,7 +37,7 @@ export function Heatmap({ weeks }: { weeks: readonly Week[] }): ReactElement {
   return (
     <Stack gap="xs">
       <Stack isRow aria-hidden>
-        {monthsOf(weeks).map(([name, count]) => (
+        {monthsOf(weeks).map(([name, count], index) => (
           <AppText
             key={name}
             kind="axis"
@@ -45,7 +45,7 @@ export function Heatmap({ weeks }: { weeks: readonly Week[] }): ReactElement {
             maxFontSizeMultiplier={1}
             style={{ flex: count }}
           >
-            {count >= LABEL_WEEKS ? name : ''}
+            {count >= LABEL_WEEKS + (index === 0 ? 1 : 0) ? name : ''}
           </AppText>
         ))}
       </Stack>

@@ -11,7 +11,7 @@ import {
   PrivacyBanner,
   Stack,
 } from '../../components';
-import { hasNewText } from '../../dictation';
+import { hasNewText, type Obstacle } from '../../dictation';
 import { useApp } from '../../hooks';
 import type { DictationJob } from '../../services';
 import { languageName } from '../../settings';
@@ -65,7 +65,18 @@ export function DictationStage({
     if (live.getState().phase.kind !== 'paused') await live.pause().then(live.resume);
   }
 
-  const obstacle = phase.kind === 'blocked' && explainObstacle(app, phase.obstacle, live.resume);
+  function renderObstacle(obstacle: Obstacle): ReactElement {
+    const explanation = explainObstacle(app, obstacle, live.resume);
+    const keep = hasNewText(live.getState()) ? [{ label: 'Stop and save', run: live.stop }] : [];
+    const commands = [
+      ...explanation.commands,
+      ...keep,
+      ...detours[obstacle.kind],
+      { label: 'Cancel', run: cancel },
+    ];
+    return <ObstaclePanel {...explanation} commands={commands} />;
+  }
+
   const deckState = phase.kind === 'paused' ? 'paused' : 'idle';
   return (
     <>
@@ -82,28 +93,28 @@ export function DictationStage({
         />
       </Header>
       <Margins>{privacy && <PrivacyBanner privacy={privacy} />}</Margins>
-      <Stack fills>
-        {obstacle && (
-          <ObstaclePanel
-            {...obstacle}
-            commands={[...obstacle.commands, ...detours[phase.obstacle.kind]]}
-          />
-        )}
-        {!obstacle && isReadable && (
-          <LiveTranscript
-            speech={live}
-            placeholder={phase.kind === 'listening' ? 'Start talking…' : ''}
-          />
-        )}
-        {!obstacle && <DictationAlerts job={job} />}
-      </Stack>
-      <CaptureDeck
-        state={phase.kind === 'listening' ? 'live' : deckState}
-        controls={live}
-        onCancel={cancel}
-      >
-        <DictationReadout live={live} />
-      </CaptureDeck>
+      {phase.kind === 'blocked' ? (
+        renderObstacle(phase.obstacle)
+      ) : (
+        <>
+          <Stack fills>
+            {isReadable && (
+              <LiveTranscript
+                speech={live}
+                placeholder={phase.kind === 'listening' ? 'Start talking…' : ''}
+              />
+            )}
+            <DictationAlerts job={job} />
+          </Stack>
+          <CaptureDeck
+            state={phase.kind === 'listening' ? 'live' : deckState}
+            controls={live}
+            onCancel={cancel}
+          >
+            <DictationReadout live={live} />
+          </CaptureDeck>
+        </>
+      )}
     </>
   );
 }

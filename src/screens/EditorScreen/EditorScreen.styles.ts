@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { CORNER, GAP, ROW, TEXT_INSETS, TEXT_STYLES, TOUCH } from '../../theme';
 
 export const styles = StyleSheet.create({
-  title: { ...TEXT_STYLES.display, flexShrink: 0, paddingHorizontal: GAP.xl },
+  title: { flexShrink: 0, paddingHorizontal: GAP.xl },
   body: { ...TEXT_STYLES.written, ...TEXT_INSETS, flex: 1, textAlignVertical: 'top' },
   hidden: { display: 'none' },
   status: { ...ROW, gap: GAP.xs, paddingHorizontal: GAP.xl, paddingVertical: GAP.sm },

@@ -8,14 +8,16 @@ import { clamp } from '../../utils';
 import { styles } from './EditorScreen.styles';
 import { useDraftEdit } from './useDraftEdit';
 
-const MOST_LINES = 3;
+const MOST_LINES = 4;
+const LONG_TITLE = 40;
 
 /** One line of text, which wraps. */
 export function TitleInput({ draft, onDone }: { draft: Draft; onDone(): void }): ReactElement {
   const title = useStore(draft, ({ text }) => text.title);
   const edit = useDraftEdit(draft);
   const [textHeight, setTextHeight] = useState(0);
-  const lineHeight = TEXT_STYLES.display.lineHeight * useWindowDimensions().fontScale;
+  const face = title.length > LONG_TITLE ? TEXT_STYLES.headline : TEXT_STYLES.display;
+  const lineHeight = face.lineHeight * useWindowDimensions().fontScale;
   return (
     <BareInput
       label="Note title"
@@ -32,6 +34,7 @@ export function TitleInput({ draft, onDone }: { draft: Draft; onDone(): void }):
       onSubmitEditing={onDone}
       style={[
         styles.title,
+        face,
         { height: clamp(title ? textHeight : 0, lineHeight, MOST_LINES * lineHeight) },
       ]}
     />

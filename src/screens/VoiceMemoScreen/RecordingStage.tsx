@@ -53,31 +53,35 @@ export function RecordingStage({ recording, save }: MemoJob): ReactElement {
       declineLabel: 'Keep recording',
     });
 
+  const refusal = explainObstacle(app, { kind: 'permission' }, recording.resume);
   return (
     <>
       <Header kind="capture" title="Voice memo" />
       {phase === 'refused' ? (
         <ObstaclePanel
-          {...explainObstacle(app, { kind: 'permission' }, recording.resume)}
+          {...refusal}
           message="It needs permission to use the microphone, which you can give in the phone’s settings. A call or another app may also be using it."
+          commands={[...refusal.commands, { label: 'Cancel', run: recording.cancel }]}
         />
       ) : (
-        <Page contentContainerStyle={styles.stage}>
-          <CaptureStatus label={label} isLive={deck === 'live'} />
-          <AppText role="timer" kind="clock" maxFontSizeMultiplier={1.2}>
-            {time}
-          </AppText>
-          <LevelMeter level={recording.level} isLive={deck === 'live'} bars={48} height={116} />
-          <AppText kind="caption" color="inkSoft" isCentered>
-            You can transcribe it afterwards.
-          </AppText>
-        </Page>
+        <>
+          <Page contentContainerStyle={styles.stage}>
+            <CaptureStatus label={label} isLive={deck === 'live'} />
+            <AppText role="timer" kind="clock" maxFontSizeMultiplier={1.2}>
+              {time}
+            </AppText>
+            <LevelMeter level={recording.level} isLive={deck === 'live'} bars={48} height={116} />
+            <AppText kind="caption" color="inkSoft" isCentered>
+              You can transcribe it afterwards.
+            </AppText>
+          </Page>
+          <CaptureDeck
+            state={deck}
+            controls={recording}
+            onCancel={deck === 'idle' ? recording.cancel : askToCancel}
+          />
+        </>
       )}
-      <CaptureDeck
-        state={deck}
-        controls={recording}
-        onCancel={deck === 'idle' ? recording.cancel : askToCancel}
-      />
     </>
   );
 }

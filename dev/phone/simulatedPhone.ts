@@ -23,6 +23,7 @@ export interface Effects {
   cues: Cue[];
   isAwake: boolean;
   isShielded: boolean;
+  audioDeactivationCount: number;
   settingsOpened: number;
   unlockPrompts: number;
   prompt: { reason: string; answer(passes: boolean): void } | null;
@@ -46,6 +47,7 @@ export function createSimulatedPhone(host: Host): Phone {
     cues: [],
     isAwake: false,
     isShielded: false,
+    audioDeactivationCount: 0,
     settingsOpened: 0,
     unlockPrompts: 0,
     prompt: null,
@@ -87,6 +89,8 @@ export function createSimulatedPhone(host: Host): Phone {
         effects.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 })),
       vibrate: (cue) => effects.setState(({ cues }) => ({ cues: [...cues, cue] })),
       keepAwake: (isAwake) => effects.setState({ isAwake }),
+      deactivateAudioSession: () =>
+        effects.setState((state) => ({ audioDeactivationCount: state.audioDeactivationCount + 1 })),
       shieldScreen: (isShielded) => effects.setState({ isShielded }),
     },
   };

@@ -1,3 +1,4 @@
+import { setIsAudioActiveAsync } from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import {
   impactAsync,
@@ -29,6 +30,10 @@ export const system: PhoneSystem = {
   openSettings: () => Linking.openSettings(),
   vibrate: (cue) => void VIBRATIONS[cue]().catch(ignore),
   keepAwake: (isOn) => void (isOn ? activateKeepAwakeAsync() : deactivateKeepAwake()).catch(ignore),
+  deactivateAudioSession() {
+    // Android abandons audio focus automatically, and there this call would disable playback.
+    if (Platform.OS === 'ios') void setIsAudioActiveAsync(false).catch(ignore);
+  },
   shieldScreen(isOn) {
     // iOS gets an opaque cover from the app instead.
     if (Platform.OS === 'android')

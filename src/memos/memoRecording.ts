@@ -30,7 +30,7 @@ export function createMemoRecording(
     presence,
     system,
   }: Pick<Device, 'recorder' | 'recordings' | 'speaker' | 'presence' | 'system'>,
-  takeFloor: () => Promise<void>,
+  acquireAudioSession: () => Promise<void>,
 ): MemoRecording {
   const store = createStore<RecordingState>(() => ({ phase: 'starting', durationMs: 0 }));
   const level = createStore(() => ({ value: 0 }));
@@ -71,7 +71,7 @@ export function createMemoRecording(
     if (!(await recorder.requestPermission())) return false;
     // Android's permission dialog puts the app in the background, where the microphone is mute.
     await until(presence, (now) => now !== 'background');
-    await takeFloor();
+    await acquireAudioSession();
     if (phase() !== 'starting') return false;
     await recorder.start();
     return true;

@@ -3,7 +3,7 @@ import { createNoteLock, type NoteLock } from '../lock';
 import { loadPreferences, type Preferences } from '../settings';
 import type { Device } from '../types';
 import { ignore } from '../utils';
-import { createAudioFloor, type AudioFloor } from './audioFloor';
+import { createAudioSession, type AudioSession } from './audioSession';
 import { createDrafts, type Drafts } from './drafts';
 import { createNoteReader, type NoteReader } from './noteReader';
 import { createPurger, type Purger } from './purging';
@@ -17,7 +17,7 @@ export interface Core {
   drafts: Drafts;
   reader: NoteReader;
   purger: Purger;
-  floor: AudioFloor;
+  audioSession: AudioSession;
 }
 
 export async function openCore(device: Device): Promise<Core> {
@@ -42,6 +42,6 @@ export async function openCore(device: Device): Promise<Core> {
     drafts,
     purger,
     reader: createNoteReader(db, lock, drafts),
-    floor: createAudioFloor(),
+    audioSession: createAudioSession(device.system),
   };
 }

@@ -3,6 +3,7 @@ import {
   createLiveDictation,
   keepJournal,
   type DictationEnding,
+  type DictationPhase,
   type LiveDictation,
 } from '../dictation';
 import type { DictationTarget, Observable } from '../types';
@@ -10,6 +11,8 @@ import { instantNow, until } from '../utils';
 import type { Core } from './core';
 import { saveAfter, type PendingSave } from './pendingSave';
 import { closeJournal, type SavedSpeech } from './speechSaving';
+
+const PHASES_USING_AUDIO: DictationPhase['kind'][] = ['preparing', 'listening', 'closing'];
 
 export interface DictationJob {
   live: LiveDictation;
@@ -28,7 +31,7 @@ export interface Dictations {
 }
 
 export function createDictations(core: Core): Dictations {
-  const { device, db, preferences, lock, reader, floor } = core;
+  const { device, db, preferences, lock, reader, audioSession } = core;
 
   async function begin(target: DictationTarget): Promise<DictationJob> {
     const note = target.mode === 'append' ? await reader.detail(target.noteId) : null;
@@ -40,7 +43,7 @@ export function createDictations(core: Core): Dictations {
       device,
       draft?.getState().text.body ?? '',
       async () => {
-        await floor.take(live.pause);
+        await audioSession.acquire(live.pause);
         return clearSpeech(device, preferences.getState());
       },
     );
@@ -52,7 +55,9 @@ export function createDictations(core: Core): Dictations {
     let ending: DictationEnding = 'stopped';
     const subscriptions = [
       live.subscribe(({ phase }, previous) => {
-        if (phase.kind !== previous.phase.kind) device.system.keepAwake(phase.kind === 'listening');
+        if (phase.kind === previous.phase.kind) return;
+        device.system.keepAwake(phase.kind === 'listening');
+        if (!PHASES_USING_AUDIO.includes(phase.kind)) audioSession.release(live.pause);
         if (phase.kind === 'ended') ending = phase.ending;
       }),
       // Before it listens, the background is only Android's permission dialog.

@@ -35,7 +35,7 @@ export async function transcribeMemo(
   core: Core,
   noteId: string,
 ): Promise<TranscriptionJob | { obstacle: Obstacle }> {
-  const { device, preferences, reader, floor } = core;
+  const { device, preferences, reader, audioSession } = core;
   if (!device.recognizer.canHearFiles()) {
     throw new Refusal(
       'Transcribing a recording needs an iPhone, or Android 13 or later. You can still play and share it.',
@@ -47,10 +47,12 @@ export async function transcribeMemo(
   if ('obstacle' in clearance) return clearance;
 
   let job: TranscriptionJob | undefined;
-  await floor.take(() => {
+  async function interruptJob(): Promise<void> {
     job?.interrupt();
-    return job?.finished.catch(ignore);
-  });
+    await job?.finished.catch(ignore);
+  }
+
+  await audioSession.acquire(interruptJob);
   const draft = await reader.draft(noteId);
   const hearing = hearRecording(
     device.recognizer,
@@ -98,7 +100,7 @@ export async function transcribeMemo(
   job = {
     privacy: clearance.privacy,
     hearing,
-    finished: finish(),
+    finished: finish().finally(() => audioSession.release(interruptJob)),
     interrupt: () => endEarly('interrupted'),
     cancel: () => endEarly('cancelled'),
   };

@@ -50,14 +50,14 @@ export async function locateAudio(
 }
 
 export function createVoiceMemos(core: Core): VoiceMemos {
-  const { device, floor, lock } = core;
+  const { device, audioSession, lock } = core;
 
   return {
     hasAudio: async (filePath) => (await device.recordings.find(filePath)) !== null,
 
     record(folderId) {
       const recording: MemoRecording = createMemoRecording(device, () =>
-        floor.take(recording.stop),
+        audioSession.acquire(recording.stop),
       );
       // A paused file is unfinished too, and a phone that slept would end it.
       const hasOpenFile = (): boolean =>
@@ -68,10 +68,14 @@ export function createVoiceMemos(core: Core): VoiceMemos {
       const unsubscribe = device.presence.subscribe((now) => {
         if (now === 'background' && hasOpenFile()) void recording.stop();
       });
+      const finished = recording.finished.finally(() => {
+        unsubscribe();
+        audioSession.release(recording.stop);
+      });
       recording.resume();
       return {
         recording,
-        save: saveAfter(recording.finished.finally(unsubscribe), async (take) =>
+        save: saveAfter(finished, async (take) =>
           take && take !== 'failed' ? saveTake(core, take, folderId) : take,
         ),
       };
@@ -79,13 +83,14 @@ export function createVoiceMemos(core: Core): VoiceMemos {
 
     playerFor(noteId) {
       const player: MemoPlayer = createMemoPlayer(device.speaker, async () => {
-        await floor.take(player.pause);
+        await audioSession.acquire(player.pause);
         return (await locateAudio(core, noteId)).uri;
       });
       let subscriptions: Unsubscribe[] = [];
       player.subscribe(({ isPlaying }, previous) => {
         if (isPlaying === previous.isPlaying) return;
-        subscriptions.forEach((end) => end());
+        if (!isPlaying) audioSession.release(player.pause);
+        subscriptions.forEach((unsubscribe) => unsubscribe());
         subscriptions = isPlaying
           ? [
               lock.subscribe(player.pause),

@@ -70,6 +70,8 @@ export interface PhoneSystem {
   openSettings(): Promise<void>;
   vibrate(cue: Cue): void;
   keepAwake(isOn: boolean): void;
+  /** Lets other apps resume the playback that this app interrupted. */
+  deactivateAudioSession(): void;
   /** Keeps the window out of Android's app switcher and screenshots. */
   shieldScreen(isOn: boolean): void;
 }

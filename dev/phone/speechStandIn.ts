@@ -58,9 +58,16 @@ export function createSpeechStandIn(conditions: ConditionStore): SpeechStandIn {
   }
 
   const voice = createVoice(conditions, { partial, final, end, emit });
-  const permission = async (): Promise<{ granted: boolean }> => ({
-    granted: conditions.getState().micAllowed,
-  });
+  let hasRequestedPermission = false;
+
+  async function getPermission(): Promise<{ granted: boolean }> {
+    return { granted: hasRequestedPermission && conditions.getState().micAllowed };
+  }
+
+  function requestPermission(): Promise<{ granted: boolean }> {
+    hasRequestedPermission = true;
+    return getPermission();
+  }
 
   const library: SpeechLibrary = {
     addListener(name, listener) {
@@ -68,8 +75,10 @@ export function createSpeechStandIn(conditions: ConditionStore): SpeechStandIn {
       listeners.add(entry);
       return { remove: () => listeners.delete(entry) };
     },
-    requestPermissionsAsync: permission,
-    requestMicrophonePermissionsAsync: permission,
+    getPermissionsAsync: getPermission,
+    getMicrophonePermissionsAsync: getPermission,
+    requestPermissionsAsync: requestPermission,
+    requestMicrophonePermissionsAsync: requestPermission,
     androidTriggerOfflineModelDownload: async () => conditions.setState({ onDevice: true }),
     async getSupportedLocales() {
       const locales = [

@@ -1,6 +1,7 @@
 import type { OnDeviceSupport, Recognizer, SpeechRequest } from '../types';
 import { orAfter } from '../utils';
 import { MEMO_FORMATS } from './memoFormat';
+import { ensurePermission } from './permissions';
 import type { LibraryOptions, SpeechLibrary } from './speechLibrary';
 import { createSpeechTurns } from './speechTurns';
 
@@ -78,14 +79,18 @@ export function createRecognizer(
       await library.androidTriggerOfflineModelDownload({ locale: tagFor(locale) });
     },
     requestPermission(onDevice) {
-      // The speech permission's dialog on iOS says that audio goes to Apple, so it is kept for when it may.
-      const answer = onDevice
-        ? library.requestMicrophonePermissionsAsync()
-        : library.requestPermissionsAsync();
-      return answer.then(
-        ({ granted }) => granted,
-        () => false,
-      );
+      // The iOS speech permission dialog states that audio is sent to Apple, so it is requested
+      // only when `onDevice` is false.
+      const isGranted = onDevice
+        ? ensurePermission(
+            () => library.getMicrophonePermissionsAsync(),
+            () => library.requestMicrophonePermissionsAsync(),
+          )
+        : ensurePermission(
+            () => library.getPermissionsAsync(),
+            () => library.requestPermissionsAsync(),
+          );
+      return isGranted.catch(() => false);
     },
   };
 }

@@ -1,5 +1,6 @@
 import {
   AudioQuality,
+  getRecordingPermissionsAsync,
   IOSOutputFormat,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -11,6 +12,7 @@ import { Platform } from 'react-native';
 import type { Recorder } from '../types';
 import { clamp, orAfter } from '../utils';
 import { MEMO_FORMATS } from './memoFormat';
+import { ensurePermission } from './permissions';
 
 const QUIETEST_DB = -60;
 const FINISH_TIMEOUT_MS = 500;
@@ -38,7 +40,8 @@ export function createRecorder(native: AudioRecorder): Recorder {
   });
 
   return {
-    requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+    requestPermission: () =>
+      ensurePermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
     async start() {
       await setAudioModeAsync({
         allowsRecording: true,

@@ -15,6 +15,8 @@ export interface SpeechLibrary extends Pick<
   typeof ExpoSpeechRecognitionModule,
   'addListener' | 'start' | 'stop' | 'abort'
 > {
+  getPermissionsAsync(): Promise<{ granted: boolean }>;
+  getMicrophonePermissionsAsync(): Promise<{ granted: boolean }>;
   requestPermissionsAsync(): Promise<{ granted: boolean }>;
   requestMicrophonePermissionsAsync(): Promise<{ granted: boolean }>;
   getSupportedLocales(options: object): Promise<{ locales: string[]; installedLocales: string[] }>;

@@ -67,6 +67,15 @@ test('on-device dictation asks for the microphone alone', async () => {
   expect([app.phone.listening, askForSpeech.mock.calls]).toEqual([true, []]);
 });
 
+test('a granted permission is not requested again', async () => {
+  const app = await launch({ os: 'android13' });
+  const requestSpy = jest.spyOn(app.phone.speechLibrary, 'requestMicrophonePermissionsAsync');
+  await (await app.dictate()).finish();
+  await app.dictate();
+  expect(app.phone.listening).toBe(true);
+  expect(requestSpy).toHaveBeenCalledTimes(1);
+});
+
 test.each([
   ['ios18', 'zh-CN', undefined],
   ['android13', 'cmn-Hans-CN', { EXTRA_MASK_OFFENSIVE_WORDS: false }],

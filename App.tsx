@@ -15,17 +15,25 @@ import { ignore } from './src/utils';
 
 void preventAutoHideAsync();
 
-async function start(device: Device): Promise<RunningApp> {
-  // The notes are still worth showing in the system's fonts.
+// Android remounts the root when it recreates the activity. A second set of services would
+// recover a dictation that the first set is still saving.
+const appsByDevice = new WeakMap<Device, RunningApp>();
+
+async function getOrStartApp(device: Device): Promise<RunningApp> {
+  const runningApp = appsByDevice.get(device);
+  if (runningApp) return runningApp;
+  // If font loading fails, text falls back to the system fonts.
   const [services] = await Promise.all([
     startServices(device),
     loadAsync(FONT_FILES).catch(ignore),
   ]);
-  return { ...services, ...createAppStores(services) };
+  const app = { ...services, ...createAppStores(services) };
+  appsByDevice.set(device, app);
+  return app;
 }
 
 function Launch({ device }: { device: Device }): ReactElement | null {
-  const app = useStarted(() => start(device));
+  const app = useStarted(() => getOrStartApp(device));
   useEffect(() => void (app && hideSplash()), [app]);
   if (!app) return null;
   return (

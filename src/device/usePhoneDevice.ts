@@ -1,4 +1,4 @@
-import { useAudioRecorder } from 'expo-audio';
+import { useAudioRecorder, type AudioRecorder } from 'expo-audio';
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
@@ -25,22 +25,27 @@ const speechPlatform: SpeechPlatform = {
   },
 };
 
-/** The real phone. It is a hook because expo-audio hands out its recorder through one. */
+const adapters: Omit<Device, 'recorder'> = {
+  openDatabase: createDatabaseOpener(),
+  recognizer: createRecognizer(ExpoSpeechRecognitionModule, speechPlatform),
+  presence: watchPresence(),
+  speaker,
+  recordings,
+  transfers,
+  sharing,
+  authenticator,
+  system,
+};
+
+function attachRecorder(nativeRecorder: AudioRecorder): Device {
+  return Object.assign(adapters, { recorder: createRecorder(nativeRecorder) });
+}
+
+/**
+ * Returns the same device object on every mount. Only its recorder is replaced, because expo-audio
+ * creates that in a hook and releases it on unmount.
+ */
 export function usePhoneDevice(): Device {
   const nativeRecorder = useAudioRecorder(RECORDING_OPTIONS);
-  return useMemo(
-    () => ({
-      openDatabase: createDatabaseOpener(),
-      recognizer: createRecognizer(ExpoSpeechRecognitionModule, speechPlatform),
-      recorder: createRecorder(nativeRecorder),
-      presence: watchPresence(),
-      speaker,
-      recordings,
-      transfers,
-      sharing,
-      authenticator,
-      system,
-    }),
-    [nativeRecorder],
-  );
+  return useMemo(() => attachRecorder(nativeRecorder), [nativeRecorder]);
 }

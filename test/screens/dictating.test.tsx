@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { App } from '../../App';
 import { failWrites } from '../support/phones';
 import { button, field, happen, open, rows, settle, tap, type } from '../support/screens';
 
@@ -51,6 +52,21 @@ test('the next launch says that a dictation was recovered', async () => {
   await open({}, folder);
   expect(screen.getByText('A dictation was recovered.')).toBeOnTheScreen();
   expect(rows()[0]).toHaveTextContent(/^Cut off/);
+});
+
+test('a remount of the root during dictation saves the transcript exactly once', async () => {
+  const { phone } = await open();
+  await tap('Start dictation');
+  await happen(() => phone.final('said once'));
+  // Without an `end` event, the save waits for the stop timeout and overlaps the next mount.
+  jest.spyOn(phone.speechLibrary, 'stop').mockImplementation(() => {});
+
+  screen.unmount();
+  render(<App device={phone.device} />);
+  await settle(3000);
+
+  expect(rows()).toHaveLength(1);
+  expect(rows()[0]).toHaveTextContent(/^Said once2 words/);
 });
 
 test('a denied microphone offers the settings, and the keyboard still works', async () => {

@@ -9,9 +9,11 @@ import { orAfter } from '../utils';
 
 const LOAD_TIMEOUT_MS = 3000;
 
-function dispose(player: AudioPlayer): void {
+function disposePlayer(player: AudioPlayer): void {
   player.removeAllListeners('playbackStatusUpdate');
   player.pause();
+  // `release` alone leaves the player in the native module's registry.
+  player.remove();
   player.release();
 }
 
@@ -27,7 +29,7 @@ async function load(uri: string): Promise<AudioPlayer | null> {
   });
   const status = await orAfter(LOAD_TIMEOUT_MS, null, settled);
   if (player.isLoaded && !status?.error) return player;
-  dispose(player);
+  disposePlayer(player);
   if (!status) throw new Error('The audio player did not answer.');
   return null;
 }
@@ -37,7 +39,7 @@ export const speaker: Speaker = {
     const player = await load(uri);
     if (!player) return null;
     const durationMs = Math.round(player.duration * 1000);
-    dispose(player);
+    disposePlayer(player);
     return durationMs;
   },
   async play(uri, fromMs, onReading) {
@@ -53,14 +55,14 @@ export const speaker: Speaker = {
     await seek(fromMs);
     player.addListener('playbackStatusUpdate', (status) =>
       onReading({
-        // `status.playing` is false for a moment after each seek.
-        isPlaying: !player.paused || status.isBuffering,
+        // After a seek, each of these flags can briefly report a pause, so all three are checked.
+        isPlaying: status.playing || status.isBuffering || !player.paused,
         hasEnded: status.didJustFinish,
         hasFailed: !!status.error,
         positionMs: status.currentTime * 1000,
       }),
     );
     player.play();
-    return { seek, close: () => dispose(player) };
+    return { seek, close: () => disposePlayer(player) };
   },
 };

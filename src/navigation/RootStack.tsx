@@ -59,6 +59,8 @@ export function RootStack(): ReactElement {
           name="Editor"
           component={EditorScreen}
           getId={({ params }) => params.noteId}
+          // The full-screen back gesture of iOS 26 would capture drags on the memo's seek bar.
+          options={{ fullScreenGestureEnabled: false }}
         />
         <Stack.Screen name="Folders" component={FoldersScreen} />
         <Stack.Screen name="Templates" component={TemplatesScreen} />

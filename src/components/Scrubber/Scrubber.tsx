@@ -40,7 +40,8 @@ export function Scrubber({
   return (
     <View
       accessible
-      role="slider"
+      // React Native does not map `role="slider"` to the adjustable trait that VoiceOver needs.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={count - 1}

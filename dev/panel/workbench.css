@@ -17,6 +17,10 @@
   border-radius: 28px;
   box-shadow: 0 12px 40px #0003;
 }
+/* A native multiline input grows with its content. A textarea needs this to do the same. */
+.frame textarea[aria-label='Note title'] {
+  field-sizing: content;
+}
 .tools {
   display: grid;
   gap: 10px;

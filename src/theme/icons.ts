@@ -23,6 +23,7 @@ export { default as flame } from 'lucide-react-native/icons/flame';
 export { default as folder } from 'lucide-react-native/icons/folder';
 export { default as forest } from 'lucide-react-native/icons/trees';
 export { default as forward } from 'lucide-react-native/icons/chevron-right';
+export { default as hideKeyboard } from 'lucide-react-native/icons/keyboard-off';
 export { default as hourglass } from 'lucide-react-native/icons/hourglass';
 export { default as info } from 'lucide-react-native/icons/info';
 export { default as italic } from 'lucide-react-native/icons/italic';

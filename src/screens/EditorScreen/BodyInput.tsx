@@ -8,7 +8,7 @@ import {
 } from 'react';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
-import { BareInput } from '../../components';
+import { BareInput, Stack } from '../../components';
 import { continueList, type Draft } from '../../notes';
 import type { FieldValue, TextRange } from '../../types';
 import { styles } from './EditorScreen.styles';
@@ -22,24 +22,35 @@ export interface BodyHandle {
 interface BodyInputProps {
   draft: Draft;
   autoFocus: boolean;
+  /** A hidden input stays mounted, which preserves its scroll offset and selection. */
+  isHidden: boolean;
   ref: Ref<BodyHandle>;
 }
 
-/** The only component that a keystroke redraws. */
-export function BodyInput({ draft, autoFocus, ref }: BodyInputProps): ReactElement {
+/** The only component that re-renders on a keystroke. */
+export function BodyInput({ draft, autoFocus, isHidden, ref }: BodyInputProps): ReactElement {
   const body = useStore(draft, ({ text }) => text.body);
-  const edit = useDraftEdit(draft);
+  const editDraft = useDraftEdit(draft);
   const input = useRef<TextInput>(null);
   const selection = useRef<TextRange>({ start: Infinity, end: Infinity });
-  // Given to the input for one frame only: a standing selection fights the user's typing.
-  const [placed, setPlaced] = useState<TextRange>();
+  // Set for one frame only: a permanently controlled selection conflicts with typing.
+  const [selectionOverride, setSelectionOverride] = useState<TextRange>();
+  // iOS reports the selection after the text change, so that event predates the override.
+  const ignoresSelectionEvents = useRef(false);
 
   useEffect(() => {
-    const frame = requestAnimationFrame(() => setPlaced(undefined));
+    const frame = requestAnimationFrame(() => {
+      ignoresSelectionEvents.current = false;
+      setSelectionOverride(undefined);
+    });
     return () => cancelAnimationFrame(frame);
-  }, [placed]);
+  }, [selectionOverride]);
 
-  function currentField(): FieldValue {
+  useEffect(() => {
+    if (isHidden) input.current?.blur();
+  }, [isHidden]);
+
+  function getFieldValue(): FieldValue {
     const text = draft.getState().text.body;
     const { start, end } = selection.current;
     return {
@@ -51,39 +62,47 @@ export function BodyInput({ draft, autoFocus, ref }: BodyInputProps): ReactEleme
     };
   }
 
-  function apply(field: FieldValue): void {
-    if (!edit({ body: field.text })) return;
+  function setFieldValue(field: FieldValue): void {
+    if (!editDraft({ body: field.text })) return;
     selection.current = field.selection;
-    setPlaced(field.selection);
+    ignoresSelectionEvents.current = true;
+    setSelectionOverride(field.selection);
   }
 
-  function onChangeText(typed: string): void {
-    const continued = continueList(currentField(), typed);
-    if (continued) return apply(continued);
-    setPlaced(undefined);
-    edit({ body: typed });
+  function onChangeText(nextBody: string): void {
+    const continuedList = continueList(getFieldValue(), nextBody);
+    if (continuedList) return setFieldValue(continuedList);
+    ignoresSelectionEvents.current = false;
+    setSelectionOverride(undefined);
+    editDraft({ body: nextBody });
   }
 
   useImperativeHandle(ref, () => ({
     format(change) {
-      const field = change(currentField());
+      const field = change(getFieldValue());
       input.current?.focus();
-      apply(field);
+      setFieldValue(field);
     },
   }));
 
   return (
-    <BareInput
-      ref={input}
-      label="Note body"
-      placeholder="Type here, or tap Append and talk."
-      multiline
-      autoFocus={autoFocus}
-      value={body}
-      selection={placed}
-      onChangeText={onChangeText}
-      onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
-      style={styles.body}
-    />
+    // On iOS, `display: 'none'` or a change in view flattening would recreate the native input.
+    <Stack fills collapsable={false} aria-hidden={isHidden} style={isHidden && styles.collapsed}>
+      <BareInput
+        ref={input}
+        label="Note body"
+        placeholder="Type here, or tap Append and talk."
+        multiline
+        autoFocus={autoFocus}
+        tabIndex={isHidden ? -1 : 0}
+        value={body}
+        selection={selectionOverride}
+        onChangeText={onChangeText}
+        onSelectionChange={({ nativeEvent }) => {
+          if (!ignoresSelectionEvents.current) selection.current = nativeEvent.selection;
+        }}
+        style={styles.body}
+      />
+    </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Header, IconButton } from '../../components';
-import { useApp, useStack } from '../../hooks';
+import { useApp, useIsKeyboardUp, useStack } from '../../hooks';
 import { toggleList, type Draft } from '../../notes';
 import type { Command } from '../../stores';
 import type { NoteDetail } from '../../types';
@@ -16,6 +17,7 @@ interface EditorHeaderProps extends Partial<BodyHandle> {
 export function EditorHeader({ note, draft, format }: EditorHeaderProps): ReactElement {
   const { notes, sharing, overlays, notices } = useApp();
   const { pin, favorite, trash } = useNoteCommands(note, useStack().goBack);
+  const isKeyboardUp = useIsKeyboardUp();
   const { id, isPinned, isFavorite, isLocked } = note;
 
   const explainTranslate = (): void =>
@@ -92,6 +94,14 @@ export function EditorHeader({ note, draft, format }: EditorHeaderProps): ReactE
         onPress={toggleLock}
       />
       <IconButton name="more" label="More actions" onPress={offerMore} />
+      {isKeyboardUp && (
+        <IconButton
+          name="hideKeyboard"
+          label="Hide keyboard"
+          color="accent"
+          onPress={() => Keyboard.dismiss()}
+        />
+      )}
     </Header>
   );
 }

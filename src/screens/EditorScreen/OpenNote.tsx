@@ -9,7 +9,6 @@ import {
   MemoBar,
   NotePreview,
   PrivacyBanner,
-  Stack,
 } from '../../components';
 import { useApp, useIsKeyboardUp, useStarted } from '../../hooks';
 import type { NoteDetail } from '../../types';
@@ -52,14 +51,12 @@ export function OpenNote({ note }: { note: NoteDetail }): ReactElement | null {
           {transcription && <PrivacyBanner privacy={transcription.privacy} />}
         </Margins>
       </View>
-      {/* It stays mounted, so that it keeps its place and its caret. */}
-      <Stack fills style={view !== 'write' && styles.hidden}>
-        <BodyInput
-          ref={body}
-          draft={draft}
-          autoFocus={!note.memo && !note.title && note.wordCount === 0}
-        />
-      </Stack>
+      <BodyInput
+        ref={body}
+        draft={draft}
+        isHidden={view !== 'write'}
+        autoFocus={!note.memo && !note.title && note.wordCount === 0}
+      />
       {view === 'preview' && <NotePreview draft={draft} />}
       {transcription && (
         <LiveTranscript speech={transcription.hearing} placeholder="Listening to the recording…" />

@@ -1,41 +1,38 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { BareInput } from '../../components';
 import type { Draft } from '../../notes';
 import { TEXT_STYLES } from '../../theme';
-import { clamp } from '../../utils';
 import { styles } from './EditorScreen.styles';
 import { useDraftEdit } from './useDraftEdit';
 
-const MOST_LINES = 4;
-const LONG_TITLE = 40;
+const MAX_VISIBLE_LINES = 4;
+const LONG_TITLE_LENGTH = 40;
 
-/** One line of text, which wraps. */
+/** The title wraps over several lines, but never contains a newline character. */
 export function TitleInput({ draft, onDone }: { draft: Draft; onDone(): void }): ReactElement {
   const title = useStore(draft, ({ text }) => text.title);
-  const edit = useDraftEdit(draft);
-  const [textHeight, setTextHeight] = useState(0);
-  const face = title.length > LONG_TITLE ? TEXT_STYLES.headline : TEXT_STYLES.display;
-  const lineHeight = face.lineHeight * useWindowDimensions().fontScale;
+  const editDraft = useDraftEdit(draft);
+  const textStyle = title.length > LONG_TITLE_LENGTH ? TEXT_STYLES.headline : TEXT_STYLES.display;
+  const lineHeight = textStyle.lineHeight * useWindowDimensions().fontScale;
   return (
     <BareInput
       label="Note title"
       placeholder="Title"
       multiline
       value={title}
-      onChangeText={(typed) => {
-        if (typed.replace('\n', '') === title) onDone();
-        else edit({ title: typed.replace(/\s*\n\s*/g, ' ') });
+      onChangeText={(nextTitle) => {
+        if (nextTitle.replace('\n', '') === title) onDone();
+        else editDraft({ title: nextTitle.replace(/\s*\n\s*/g, ' ') });
       }}
-      onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
       returnKeyType="next"
       submitBehavior="submit"
       onSubmitEditing={onDone}
       style={[
         styles.title,
-        face,
-        { height: clamp(title ? textHeight : 0, lineHeight, MOST_LINES * lineHeight) },
+        textStyle,
+        { minHeight: lineHeight, maxHeight: MAX_VISIBLE_LINES * lineHeight },
       ]}
     />
   );

@@ -7,7 +7,7 @@ import sirv from 'sirv';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-export function launchOptions(...extraArgs: string[]): LaunchOptions {
+export function launchOptions(): LaunchOptions {
   const onPath = (process.env.PATH ?? '')
     .split(path.delimiter)
     .flatMap((folder: string) => NAMES.map((name) => path.join(folder, name)));
@@ -16,7 +16,7 @@ export function launchOptions(...extraArgs: string[]): LaunchOptions {
     throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
   return {
     executablePath,
-    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', ...extraArgs],
+    args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
   };
 }
 

@@ -137,6 +137,14 @@ describe('transcription', () => {
     },
   );
 
+  test('a short utterance is kept when the recognizer resets without a final', async () => {
+    const { app, id, job } = await transcribing({ os: 'ios17' });
+    for (const text of ['he', 'he took bribes', 'then', 'then he left']) app.phone.partial(text);
+    app.phone.end();
+    await job.finished;
+    expect(await app.body(id)).toBe('He took bribes then he left');
+  });
+
   test('a recording of nothing adds nothing', async () => {
     const { app, job } = await transcribing();
     app.phone.error('no-speech');

@@ -7,7 +7,7 @@ import {
   type DictationState,
 } from './dictationState';
 import type { VoiceCommand } from './spokenLanguage';
-import { applyPhrase, phraseFor, reversePhrase, type Phrase } from './transcript';
+import { applyPhrase, composePhrases, phraseFor, reversePhrase, type Phrase } from './transcript';
 
 const MOST_RESTARTS = 3;
 const SCRATCH_DEPTH = 20;
@@ -63,16 +63,33 @@ function obey(state: State, command: VoiceCommand, now: number): State {
   return command === 'stop' ? stop(cleared, now) : writeTopOf(cleared, 'scratches');
 }
 
-function hear(previous: State, type: 'partial' | 'final', text: string, now: number): State {
+/**
+ * Returns the undo stack for after `phrase` is applied. If `finalText` began with an executed
+ * "scratch that", those words may have been ordinary speech, so Undo restores the deleted phrase
+ * and inserts all of `finalText`. Any other final clears the stack.
+ */
+function getUndoStackAfter(state: State, phrase: Phrase, finalText: string): Phrase[] {
+  const deletedPhrase = state.unscratches.at(-1);
+  if (!state.isCommandSpent || !deletedPhrase) return [];
+  const restoredTranscript = applyPhrase(state.transcript, deletedPhrase);
+  const literalPhrase = phraseFor(restoredTranscript, finalText, state.plan?.language ?? null);
+  const steps = [reversePhrase(state.transcript, phrase), deletedPhrase, literalPhrase];
+  return [steps.reduce(composePhrases)];
+}
+
+function applyResult(previous: State, type: 'partial' | 'final', text: string, now: number): State {
   const language = previous.plan?.language ?? null;
-  const heard = previous.isCommandSpent ? (language?.leadingCommand(text)?.rest ?? text) : text;
-  let state = withPartial({ ...previous, restarts: 0 }, heard);
+  const newText = previous.isCommandSpent ? (language?.leadingCommand(text)?.rest ?? text) : text;
+  let state = withPartial({ ...previous, restarts: 0 }, newText);
   if (type === 'final') {
     const phrase = state.partial?.phrase;
-    const command = wholeCommand(state, heard);
+    const command = wholeCommand(state, newText);
     state = { ...state, partial: null, isCommandSpent: false };
     if (command) return obey(state, command, now);
-    if (phrase?.text) state = { ...write(state, phrase, 'scratches'), unscratches: [] };
+    if (phrase?.text) {
+      const unscratches = getUndoStackAfter(previous, phrase, text);
+      state = { ...write(state, phrase, 'scratches'), unscratches };
+    }
   }
   return roomOf(state) <= 0 ? stop(state, now) : state;
 }
@@ -102,7 +119,7 @@ function onSpeech(state: State, run: number, event: SpeechEvent, now: number): S
   if (!isOpen) return state;
   return event.type === 'end'
     ? endRun(state, event.error, now)
-    : hear(state, event.type, event.text, now);
+    : applyResult(state, event.type, event.text, now);
 }
 
 export function reduceDictation(state: State, event: DictationEvent, now: number): State {

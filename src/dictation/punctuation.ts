@@ -15,8 +15,9 @@ const LONGEST_COMMAND_WORDS = 3;
 
 const SENTENCE_OVER = /(?:^[^\p{L}\p{N}]*|[.?!。？！]["'”’»)*_]*\s*)$/u;
 const LEADING_MARKS = new RegExp(`^(?:[ \\u00a0]*${WRITTEN_MARK}(?![A-Za-z0-9]))*`);
-// The dot of "p.m." belongs to its word.
-const GUESSED_MARK = new RegExp(`[ \\u00a0]*${WRITTEN_MARK}(?<!\\.\\p{L}\\.)$`, 'u');
+// The last dot of "p.m." is part of the word, and does not end a sentence.
+const ABBREVIATION_END = /\.\p{L}\.$/u;
+const GUESSED_MARK = new RegExp(`[ \\u00a0]*${WRITTEN_MARK}$(?<!${ABBREVIATION_END.source})`, 'u');
 
 const startsSentence = (before: string): boolean => SENTENCE_OVER.test(before.slice(-LOOK_BACK));
 
@@ -46,7 +47,8 @@ function writeWords(start: Tail, heard: string, followsCommand: boolean): Tail {
   const tail = isEcho ? start : writeMark(start, marks.trim());
   const words = heard.slice(marks.length).replace(/^ +| +$/g, '');
   if (!words) return tail;
-  const written = startsSentence(tail.text) ? capitalize(words) : words;
+  const followsAbbreviation = !tail.endsInSpokenMark && ABBREVIATION_END.test(tail.text);
+  const written = startsSentence(tail.text) && !followsAbbreviation ? capitalize(words) : words;
   return {
     ...tail,
     text: tail.text + gapBetween(tail.text, written) + written,

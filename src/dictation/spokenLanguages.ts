@@ -28,10 +28,10 @@ const TABLES: Record<string, SpokenTable> = {
     },
     commands: { scratch: ['streich das', 'streiche das'], stop: ['Diktat beenden'] },
     literal: 'wörtlich',
+    // "das" is omitted: before a mark's name it is usually a pronoun ("was ist das Fragezeichen").
     articles: [
       'der',
       'die',
-      'das',
       'den',
       'dem',
       'ein',
@@ -45,6 +45,7 @@ const TABLES: Record<string, SpokenTable> = {
       'diesen',
       'diesem',
     ],
+    despiteArticles: ['comma'],
   },
   fr: {
     marks: {
@@ -122,7 +123,7 @@ const TABLES: Record<string, SpokenTable> = {
     literal: 'リテラル',
     // Japanese has no articles, so its demonstratives serve. 句 guards the word 句読点.
     articles: ['この', 'その', 'あの', '句'],
-    followers: ['を', 'する'],
+    followers: ['を', 'が', 'の', 'する', 'して', 'コード'],
     onlyApart: ['まる', 'てん', 'はてな'],
   },
 };

@@ -71,6 +71,16 @@ export function reversePhrase({ text, endsInSpokenMark }: Transcript, phrase: Ph
   };
 }
 
+/** Returns one phrase that has the effect of applying `first` and then `second`. */
+export function composePhrases(first: Phrase, second: Phrase): Phrase {
+  return {
+    erase: first.erase + Math.max(0, second.erase - first.text.length),
+    text: applyTailEdit(first.text, second),
+    words: first.words + second.words,
+    endsInSpokenMark: second.endsInSpokenMark,
+  };
+}
+
 /** Splits added text at a word so that its first part takes at most `room`. */
 export function splitToFit(added: string, room: number): [fitting: string, overflow: string] {
   if (added.length <= room) return [added, ''];

@@ -28,6 +28,8 @@ test.each([
   ['one new line|two', 'One\ntwo'],
   ['stop full stop go exclamation mark now exclamation point', 'Stop. Go! Now!'],
   ['first semicolon second period new paragraph third', 'First; second.\n\nThird'],
+  ['see you at 5 p.m.|tomorrow', 'See you at 5 p.m. tomorrow'],
+  ['see you at 5 p.m. period|bye', 'See you at 5 p.m. Bye'],
   ['done period iPhone next', 'Done. iPhone next'],
   ['I told him to stop dictation at noon', 'I told him to stop dictation at noon'],
   ['keep|scratch that itch', 'Keep scratch that itch'],
@@ -42,6 +44,8 @@ test.each([
     'Hallo, Welt. Wie geht es?\n\nGut!',
   ],
   ['de-DE', 'der Punkt ist klar Semikolon neue Zeile ja', 'Der Punkt ist klar;\nja'],
+  ['de-DE', 'was ist das Fragezeichen', 'Was ist das?'],
+  ['de-DE', 'ich lade dich ein Komma aber später', 'Ich lade dich ein, aber später'],
   ['fr-FR', 'bonjour virgule ça va point d’interrogation oui point', 'Bonjour, ça va\u00a0? Oui.'],
   ['fr-FR', 'le point de vue point-virgule bien', 'Le point de vue\u00a0; bien'],
   ['es-ES', 'hola coma el punto es claro punto y coma sí punto', 'Hola, el punto es claro; sí.'],
@@ -49,6 +53,8 @@ test.each([
   ['pt-BR', 'olá vírgula o ponto é claro ponto final nova linha sim', 'Olá, o ponto é claro.\nSim'],
   ['ja-JP', '明日は読点東京に行く句点改行|はい疑問符', '明日は、東京に行く。\nはい？'],
   ['ja-JP', 'はじまる|これから まる', 'はじまるこれから。'],
+  ['ja-JP', '改行コードの話です句点', '改行コードの話です。'],
+  ['ja-JP', '文には読点が多い', '文には読点が多い'],
   ['zh-CN', '你好|世界', '你好世界'],
 ])('in %s, %j → %j', async (locale, finals, expected) => {
   expect(await dictated(finals, { locale })).toBe(expected);
@@ -93,6 +99,17 @@ describe('voice commands', () => {
     await wait(1);
     await app.say('scratch that');
     expect(await dictation.finish()).toBe('One');
+  });
+
+  test('Undo restores every word when "scratch that" was the start of a sentence', async () => {
+    const app = await launch();
+    const dictation = await app.dictate();
+    await app.say('keep this period');
+    app.phone.partial('scratch that');
+    await wait(1200);
+    await app.say('scratch that itch');
+    dictation.live.undoScratch();
+    expect(await dictation.finish()).toBe('Keep this. Scratch that itch');
   });
 
   test.each(['partial', 'final'])('"stop dictation" as a %s saves', async (kind) => {

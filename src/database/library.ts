@@ -1,9 +1,11 @@
-import type { Instant, Sql } from '../types';
+import type { Instant, NoteFacts, Sql } from '../types';
 import { IS_LISTED } from './noteRows';
 import { selectValue } from './statements';
 
 /** Counting stops here, so that its cost does not grow with the library. */
 export const HOLDINGS_CAP = 100;
+
+const DELETE_BATCH_SIZE = 250;
 
 const COUNTED = {
   listedNotes: `notes WHERE ${IS_LISTED}`,
@@ -44,6 +46,19 @@ export async function countNotesAndMemos(
   return counts!;
 }
 
+/** Counts the stored notes whose `updatedAt` is later than in their entry of `versions`. */
+export function countNewerNotes(
+  sql: Sql,
+  versions: readonly Pick<NoteFacts, 'id' | 'updatedAt'>[],
+): Promise<number> {
+  return selectValue(
+    sql,
+    `SELECT count(*) FROM json_each(?) version CROSS JOIN notes n ON n.id = version.value ->> 'id'
+     WHERE n.updatedAt > version.value ->> 'updatedAt'`,
+    [JSON.stringify(versions, ['id', 'updatedAt'])],
+  );
+}
+
 /** When the first note was made, provided that some note has changed after `time`. */
 export function firstNoteTimeIfChanged(sql: Sql, time: Instant | null): Promise<Instant | null> {
   return selectValue(
@@ -70,7 +85,18 @@ export function clearLibrary(sql: Sql): Promise<void> {
   ]);
 }
 
-export async function clearEverything(sql: Sql): Promise<void> {
+/** Notes are deleted in batches, so that `onProgress` is called regularly. */
+export async function clearEverything(
+  sql: Sql,
+  onProgress: (fraction: number) => void,
+): Promise<void> {
+  const noteCount = await selectValue<number>(sql, 'SELECT count(*) FROM notes');
+  for (let deletedCount = 0; deletedCount < noteCount; deletedCount += DELETE_BATCH_SIZE) {
+    onProgress(deletedCount / noteCount);
+    await sql.run(
+      `DELETE FROM notes WHERE seq IN (SELECT seq FROM notes ORDER BY seq LIMIT ${DELETE_BATCH_SIZE})`,
+    );
+  }
   await clearLibrary(sql);
   await emptyTables(sql, ['journals', 'achievements', 'settings']);
 }

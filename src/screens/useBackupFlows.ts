@@ -12,20 +12,29 @@ const sentences = (...parts: (string | false | 0 | undefined)[]): string =>
 
 function describeExport({ notes, memos, files }: ExportReport): string {
   return sentences(
-    `It holds ${counted(notes, 'note')}.`,
+    `It holds ${counted(notes, 'note')}, readable by anyone who has the file.`,
     files > 1 && `It comes in ${files} files: import each of them with Merge.`,
     memos && `It leaves out ${counted(memos, 'voice memo')}. Each can be shared from its note.`,
   );
 }
 
-function describeChoice({ exportedAt, part, holds, wouldRemove }: PendingImport): string {
+function describeChoice({
+  exportedAt,
+  part,
+  holds,
+  wouldRemove,
+  newerNoteCount,
+}: PendingImport): string {
   return [
     sentences(
       `This backup from ${formatDate(exportedAt)} holds ${counted(holds.notes, 'note')}, ${counted(holds.folders, 'folder')} and ${counted(holds.tags, 'tag')}.`,
       part && `It is part ${part} of several: merge the others too.`,
     ),
     'Merging adds them to this phone and keeps the newer version of each note.',
-    `Replacing makes this phone match the file: ${counted(wouldRemove.notes, 'note')} and ${counted(wouldRemove.memos, 'voice memo')} will go, with any later edits to the other notes.`,
+    sentences(
+      `Replacing makes this phone match the file: ${counted(wouldRemove.notes, 'note')} and ${counted(wouldRemove.memos, 'voice memo')} will go.`,
+      newerNoteCount && `Newer edits to ${counted(newerNoteCount, 'note')} will be lost.`,
+    ),
   ].join('\n\n');
 }
 

@@ -5,7 +5,12 @@ import {
   type RestoreMode,
   type RestoreReport,
 } from '../backup';
-import { countNotesAndMemos, firstNoteTimeIfChanged, readSettings } from '../database';
+import {
+  countNewerNotes,
+  countNotesAndMemos,
+  firstNoteTimeIfChanged,
+  readSettings,
+} from '../database';
 import { awardAchievements, readStandings } from '../insights';
 import type { Instant } from '../types';
 import { DAY_MS, instantNow } from '../utils';
@@ -32,6 +37,8 @@ export interface PendingImport {
   holds: { notes: number; folders: number; tags: number };
   /** What Replace would remove from the phone. */
   wouldRemove: { notes: number; memos: number };
+  /** The number of notes whose newer edits Replace would overwrite. */
+  newerNoteCount: number;
   restore(mode: RestoreMode, onProgress: OnProgress): Promise<RestoreReport | null>;
 }
 
@@ -85,6 +92,7 @@ export function createBackups(core: Core, habits: Habits): Backups {
             notes.map(({ id }) => id),
           ),
         ),
+        newerNoteCount: await db.read((sql) => countNewerNotes(sql, notes)),
         async restore(mode, onProgress) {
           // The question may have stood on the screen past the lock's timeout.
           if (!(await mayImport())) return null;

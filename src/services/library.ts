@@ -4,7 +4,7 @@ import type { Core } from './core';
 /** What touches every note at once. Each says whether it went ahead. */
 export interface Library {
   changeLockTimeout(seconds: number): Promise<boolean>;
-  deleteEverything(): Promise<boolean>;
+  deleteEverything(onProgress: (fraction: number) => void): Promise<boolean>;
 }
 
 /** Asks for an unlock if any note is locked. */
@@ -20,11 +20,11 @@ export function createLibrary(core: Core): Library {
       await preferences.change({ lockTimeoutSec });
       return true;
     },
-    async deleteEverything() {
+    async deleteEverything(onProgress) {
       if (!(await unlockLibrary(core, 'Delete all data'))) return false;
       const recordings = await device.recordings.list();
       await purger.erase(async (sql) => {
-        await clearEverything(sql);
+        await clearEverything(sql, onProgress);
         await purgeRecordings(sql, recordings);
       });
       lock.lockNow();

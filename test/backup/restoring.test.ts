@@ -94,6 +94,16 @@ describe('Merge', () => {
   });
 });
 
+test('a pending import counts the notes that were edited after the backup', async () => {
+  const app = await launch();
+  await app.write('Unchanged');
+  const editedNoteId = await app.write('Original');
+  const backup = await app.exportBackup();
+  jest.setSystemTime(Date.now() + 1000);
+  await app.edit(editedNoteId, { body: 'Edited' });
+  expect((await app.pickBackup(backup)).newerNoteCount).toBe(1);
+});
+
 test('Replace says what will go, and keeps surviving memos and earned achievements', async () => {
   const app = await launch();
   const survivor = await app.recordMemo();

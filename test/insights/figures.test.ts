@@ -154,7 +154,7 @@ test('export, Delete all data and import bring back the same insights', async ()
   await wait(1000);
   const before = await app.insights();
   expect(before).toMatchObject({ streak: 3, longestSessionMs: 5000, tally: { words: 6 } });
-  await app.library.deleteEverything();
+  await app.library.deleteEverything(() => {});
   expect((await app.insights()).standings.filter(({ earnedAt }) => earnedAt)).toEqual([]);
   await app.importBackup(file, 'replace');
   expect(await app.insights()).toEqual(before);

@@ -43,7 +43,7 @@ test.each([
 test.each([
   ['Export backup', (app) => app.backups.exportAll(() => {})],
   ['Import backup', (app) => app.pickBackup('{}')],
-  ['Delete all data', (app) => app.library.deleteEverything()],
+  ['Delete all data', (app) => app.library.deleteEverything(() => {})],
   ['changing the timeout', (app) => app.library.changeLockTimeout(900)],
   ['removing the lock', (app, id) => app.notes.removeLock(id)],
   ['deleting', (app, id) => app.notes.trash(id)],

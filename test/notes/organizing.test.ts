@@ -121,7 +121,7 @@ test('a deleted note can be restored for 30 days, and then goes without a trace'
 
 test.each([
   ['Delete forever', (app, id) => app.notes.deleteForever(id)],
-  ['Delete all data', (app) => app.library.deleteEverything()],
+  ['Delete all data', (app) => app.library.deleteEverything(() => {})],
 ])('%s leaves no text or audio in any file', async (_, remove) => {
   const app = await launch();
   const id = await app.recordMemo();

@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import config from '../../../app.json';
 import {
+  Callout,
   Header,
+  IconButton,
   LanguageSheet,
+  Margins,
   OptionRow,
   Page,
   RowGroup,
@@ -13,6 +17,7 @@ import {
 import { spokenTableFor } from '../../dictation';
 import { useApp, useStack } from '../../hooks';
 import { languageName } from '../../settings';
+import type { Question } from '../../stores';
 import { counted } from '../../utils';
 import { AppGroup } from './AppGroup';
 import { DataGroup } from './DataGroup';
@@ -21,10 +26,25 @@ export function SettingsScreen(): ReactElement {
   const { preferences, overlays } = useApp();
   const { navigate } = useStack();
   const { locale, preferOnDevice, spokenPunctuation, vocabulary } = useStore(preferences);
+  const [report, setReport] = useState<Question>();
+  useFocusEffect(useCallback(() => () => setReport(undefined), []));
 
   return (
     <Screen>
       <Header kind="tab" title="Settings" />
+      {/* Outside the scroll view, so that it is visible at any scroll offset. */}
+      {report && (
+        <Margins>
+          <Callout tone="good" icon="check" lead={report.title} text={report.message}>
+            <IconButton
+              name="close"
+              label="Dismiss message"
+              size={18}
+              onPress={() => setReport(undefined)}
+            />
+          </Callout>
+        </Margins>
+      )}
       <Page>
         <RowGroup heading="Dictation">
           <OptionRow
@@ -55,7 +75,7 @@ export function SettingsScreen(): ReactElement {
           />
         </RowGroup>
         <AppGroup />
-        <DataGroup />
+        <DataGroup onReport={setReport} />
         <RowGroup heading="About" footnote={`${config.expo.name} ${config.expo.version}`}>
           <OptionRow icon="eyeOff" label="Privacy" onPress={() => navigate('Privacy')} />
           <OptionRow icon="scale" label="Licences" onPress={() => navigate('Licences')} />

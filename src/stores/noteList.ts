@@ -18,6 +18,8 @@ export interface NoteListState {
 
 export interface NoteList extends Observable<NoteListState> {
   request(change: Partial<Pick<NoteListState, 'shelf' | 'query'>>): void;
+  /** Clears the query and any filter that would hide a new note. A folder filter is kept. */
+  resetFiltersForNewNote(): void;
   loadMore(): void;
   /** Keeps the rows current while the list is on screen. */
   watch(): Unsubscribe;
@@ -68,11 +70,19 @@ export function createNoteList({
     store.setState({ shown: { ...shown, rows } });
   });
 
+  const applyFilters: NoteList['request'] = (change) => {
+    store.setState(change);
+    void load([], FIRST_PAGE_ROWS);
+  };
+
   return {
     ...store,
-    request(change) {
-      store.setState(change);
-      void load([], FIRST_PAGE_ROWS);
+    request: applyFilters,
+    resetFiltersForNewNote() {
+      const { shelf, query } = store.getState();
+      if (shelf.kind === 'favorites' || shelf.kind === 'deleted')
+        applyFilters({ shelf: { kind: 'all' }, query: '' });
+      else if (query) applyFilters({ query: '' });
     },
     loadMore() {
       const { shown } = store.getState();

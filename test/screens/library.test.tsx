@@ -49,6 +49,19 @@ test('a screen reader can favorite and delete, and the bin stays in reach', asyn
   expect(rows()[0]).toHaveTextContent(/^Only note/);
 });
 
+test.each([
+  ['the Favorites filter', () => tap('Favorites')],
+  ['the Recently Deleted filter', () => tap('Recently Deleted')],
+  ['a search', () => type('Search notes and tags', 'zebra')],
+])('a note created during %s is listed afterwards', async (_, applyFilter) => {
+  await open({}, await storageWith('Existing'));
+  await applyFilter();
+  await tap('New note', 'Blank');
+  await type('Note body', 'Created');
+  await tap('Back');
+  expect(rows()[0]).toHaveTextContent(/^Created/);
+});
+
 test('a refused name gets its message, and stays in the field', async () => {
   await open();
   await tap('Folders', 'New folder');

@@ -11,10 +11,15 @@ export const PILL_CLEARANCE = 112;
 
 /** The three ways to start a note. Each puts it in this folder. */
 export function CapturePill({ folderId }: { folderId: string | null }): ReactElement | null {
-  const { notes, overlays } = useApp();
+  const { notes, noteList, overlays } = useApp();
   const { navigate } = useStack();
   const styles = useStyles();
   if (useIsKeyboardUp()) return null;
+
+  const openScreen: typeof navigate = (...args: Parameters<typeof navigate>) => {
+    noteList.resetFiltersForNewNote();
+    navigate(...args);
+  };
 
   const offerNewNote = (): void =>
     overlays.offer({
@@ -23,9 +28,9 @@ export function CapturePill({ folderId }: { folderId: string | null }): ReactEle
         {
           label: 'Blank',
           icon: 'blank',
-          run: async () => navigate('Editor', { noteId: await notes.create(folderId) }),
+          run: async () => openScreen('Editor', { noteId: await notes.create(folderId) }),
         },
-        { label: 'Template', icon: 'template', run: () => navigate('Templates', { folderId }) },
+        { label: 'Template', icon: 'template', run: () => openScreen('Templates', { folderId }) },
       ],
     });
 
@@ -34,11 +39,11 @@ export function CapturePill({ folderId }: { folderId: string | null }): ReactEle
       <IconButton
         name="waveform"
         label="Record voice memo"
-        onPress={() => navigate('VoiceMemo', { folderId })}
+        onPress={() => openScreen('VoiceMemo', { folderId })}
       />
       <Touchable
         aria-label="Start dictation"
-        onPress={() => navigate('Dictation', { mode: 'new', folderId })}
+        onPress={() => openScreen('Dictation', { mode: 'new', folderId })}
       >
         <IconWell name="mic" tone="solid" size={68} />
       </Touchable>

@@ -39,6 +39,7 @@ export function searchEntryOf(note: NoteText, tagNames: readonly string[]): Sear
     passages.push([inWords, inBody]);
   }
   const title = foldedTerms(note.title).join(' ');
-  const tags = foldedTerms(tagNames.join(' ')).join(' ');
+  // With the prefix, both "work" and "#work" are substrings of the entry.
+  const tags = foldedTerms(tagNames.map((name) => `#${name}`).join(' ')).join(' ');
   return { title, tags, words, passages, signature: signatureOf(`${title} ${tags} ${words}`) };
 }

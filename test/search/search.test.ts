@@ -43,6 +43,13 @@ test('each term may be in the title, the body or a tag', async () => {
   expect(await app.bodies('pear apple')).toEqual([]);
 });
 
+test('a term with a leading # matches the tag, but not the plain word', async () => {
+  const app = await launch();
+  await app.write('exam on Monday');
+  await app.write('revise verbs', { tags: ['exam'] });
+  expect(await app.bodies('#Exam')).toEqual(['revise verbs']);
+});
+
 const text = (maxLength) =>
   fc.string({ unit: fc.constantFrom(...'abAB éßs%_"\'\\東がか\n', '👍'), maxLength, size: 'max' });
 const edit = fc.record({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { daysLeft, headingOf } from '../../notes';
-import { markTerms } from '../../text';
+import { markTerms, tagNameOf } from '../../text';
 import type { Folder, NoteSummary } from '../../types';
 import { counted, formatTimer, formatWhen } from '../../utils';
 import { AppText } from '../AppText';
@@ -32,8 +32,9 @@ export function NoteRow({ note, folder, terms }: NoteRowProps): ReactElement {
   const isShownInTitle = !note.title.trim() && title.marks.length >= terms.length;
   const text = (!isShownInTitle && note.excerpt) || line;
   const preview = text ? markTerms(text, terms) : { text: standInLine(note), marks: [] };
+  const tagTerms = terms.map(tagNameOf).filter(Boolean);
   const tags = note.tags
-    .map((tag) => markTerms(tag, terms))
+    .map((tag) => markTerms(tag, tagTerms))
     .sort((a, b) => b.marks.length - a.marks.length);
   const when = note.deletedAt
     ? `${counted(daysLeft(note.deletedAt), 'day')} left`

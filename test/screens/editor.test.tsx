@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { field, open, settle, tap, type } from '../support/screens';
+import { button, field, happen, open, settle, tap, type } from '../support/screens';
 
 function emitCaretIndex(index) {
   const selection = { start: index, end: index };
@@ -34,6 +34,32 @@ test('the header dismisses a visible keyboard', async () => {
   const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
   await tap('Hide keyboard');
   expect(dismissSpy).toHaveBeenCalledTimes(1);
+});
+
+test('the caret moves to the end of appended dictation', async () => {
+  const { phone } = await open();
+  await tap('New note', 'Blank');
+  await appendText('Typed');
+  await tap('Append dictation');
+  await happen(() => phone.final('new line spoken'));
+  await tap('Stop', 'List');
+  expect(field('Note body').props.value).toBe('Typed\n- spoken');
+});
+
+test('the character count excludes emphasis markers', async () => {
+  await open();
+  await tap('New note', 'Blank');
+  await type('Note body', '明日は**東京**に行く');
+  await settle(800);
+  expect(screen.getByText(/8 characters/)).toBeOnTheScreen();
+});
+
+test('closing the tag sheet adds the tag that was typed', async () => {
+  await open();
+  await tap('New note', 'Blank', 'Add tag');
+  await type('New tag', 'exam');
+  await tap('Close');
+  expect(button('Tag: exam')).toBeOnTheScreen();
 });
 
 test('the preview hides the body input from screen readers', async () => {

@@ -8,33 +8,37 @@ import { Margins } from '../Margins';
 import { Sheet, type Closable } from '../Sheet';
 import { Stack } from '../Stack';
 
-const MOST_SUGGESTIONS = 12;
+const MAX_SUGGESTIONS = 12;
 
 export function TagSheet({ noteId, onClose }: Closable & { noteId: string }): ReactElement {
-  const { notes, reader } = useApp();
-  const [typed, setTyped] = useState('');
+  const { notes, reader, overlays } = useApp();
+  const [inputText, setInputText] = useState('');
   const loadNote = useCallback(() => reader.detail(noteId), [reader, noteId]);
-  const own = useLoaded(loadNote)?.tags ?? [];
-  const wanted = fold(tagNameOf(typed));
+  const noteTags = useLoaded(loadNote)?.tags ?? [];
+  const pendingTag = tagNameOf(inputText);
   const suggestions = (useLoaded(reader.tagNames) ?? [])
-    .filter((name) => !own.includes(name) && fold(name).includes(wanted))
-    .slice(0, MOST_SUGGESTIONS);
-  const add = (name: string): Promise<void> => notes.addTag(noteId, name);
+    .filter((name) => !noteTags.includes(name) && fold(name).includes(fold(pendingTag)))
+    .slice(0, MAX_SUGGESTIONS);
+  const addTag = (name: string): Promise<void> => notes.addTag(noteId, name);
+
+  async function addPendingTagAndClose(): Promise<void> {
+    if (pendingTag && !noteTags.includes(pendingTag)) await addTag(pendingTag);
+    onClose();
+  }
 
   return (
-    <Sheet title="Tags" onClose={onClose}>
+    <Sheet title="Tags" onClose={() => overlays.attempt(addPendingTagAndClose)}>
       <Margins>
         <AddField
           label="New tag"
-
           autoFocus
           autoCapitalize="none"
-          value={typed}
-          onChangeText={setTyped}
-          onAdd={add}
+          value={inputText}
+          onChangeText={setInputText}
+          onAdd={addTag}
         />
         <Stack isRow wraps gap="xs">
-          {own.map((name) => (
+          {noteTags.map((name) => (
             <Chip
               key={name}
               icon="close"
@@ -44,7 +48,7 @@ export function TagSheet({ noteId, onClose }: Closable & { noteId: string }): Re
               onPress={() => notes.removeTag(noteId, name)}
             />
           ))}
-          {own.length === 0 && (
+          {noteTags.length === 0 && (
             <AppText kind="caption" color="inkSoft">
               Search finds a note by its tags too.
             </AppText>
@@ -62,7 +66,7 @@ export function TagSheet({ noteId, onClose }: Closable & { noteId: string }): Re
               icon="add"
               label={name}
               aria-label={`Add tag ${name}`}
-              onPress={() => add(name).then(() => setTyped(''))}
+              onPress={() => addTag(name).then(() => setInputText(''))}
             />
           ))}
         </Stack>

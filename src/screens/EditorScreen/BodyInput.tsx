@@ -50,6 +50,16 @@ export function BodyInput({ draft, autoFocus, isHidden, ref }: BodyInputProps): 
     if (isHidden) input.current?.blur();
   }, [isHidden]);
 
+  // Moves the caret after appended speech. A native input scrolls to its new selection.
+  useEffect(() => {
+    return draft.subscribe(({ text, saved }, previous) => {
+      const isExternalAppend = text === saved && text.body.length > previous.text.body.length;
+      if (!isExternalAppend) return;
+      selection.current = { start: text.body.length, end: text.body.length };
+      setSelectionOverride(selection.current);
+    });
+  }, [draft]);
+
   function getFieldValue(): FieldValue {
     const text = draft.getState().text.body;
     const { start, end } = selection.current;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText, Callout, Icon, Margins, NoticeSlot } from '../../components';
 import type { Draft } from '../../notes';
-import { countCharacters, countUnspacedLetters } from '../../text';
+import { countCharacters, countUnspacedLetters, plainText } from '../../text';
 import type { NoteDetail } from '../../types';
 import { counted, formatTimeSpent } from '../../utils';
 import { styles } from './EditorScreen.styles';
@@ -14,7 +14,7 @@ export function EditorStatus({ note, draft }: { note: NoteDetail; draft: Draft }
   const isSaved = useStore(draft, ({ text, saved }) => text === saved);
   const failure = useStore(draft, (state) => state.failure);
   const characters = useMemo(
-    () => countUnspacedLetters(savedBody) && countCharacters(savedBody),
+    () => countUnspacedLetters(savedBody) && countCharacters(plainText(savedBody)),
     [savedBody],
   );
   const figures = [

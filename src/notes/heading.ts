@@ -10,14 +10,17 @@ export function datedTitle(word: string, date: Date | Instant): string {
 
 const firstLine = (text: string): string => /^[^\n]*/.exec(text.trimStart())![0].trimEnd();
 
-function openingWords(line: string): string {
-  // Chinese and Japanese letters are twice as wide.
-  const room = countUnspacedLetters(line.slice(0, HEADING_LENGTH))
+function truncateHeading(line: string): string {
+  // Chinese and Japanese characters are twice as wide.
+  const maxLength = countUnspacedLetters(line.slice(0, HEADING_LENGTH))
     ? HEADING_LENGTH / 2
     : HEADING_LENGTH;
-  if (line.length <= room) return line;
-  const lastSpace = line.lastIndexOf(' ', room);
-  return lastSpace > 0 ? line.slice(0, lastSpace) : sliceWhole(line, 0, room);
+  if (line.length <= maxLength) return line;
+  const spaceIndex = line.lastIndexOf(' ', maxLength);
+  if (spaceIndex > 0) return line.slice(0, spaceIndex);
+  // Breaks one character earlier if the second line would start with punctuation.
+  const endIndex = /\p{P}/u.test(line.charAt(maxLength)) ? maxLength - 1 : maxLength;
+  return sliceWhole(line, 0, endIndex);
 }
 
 /** What a note is called, and the line that follows. `opening` is the start of its plain body. */
@@ -29,6 +32,6 @@ export function headingOf(note: { title: string; opening: string; createdAt: Ins
   const title = note.title.trim();
   if (title || !text)
     return { heading: title || datedTitle('Note', note.createdAt), line: firstLine(text) };
-  const heading = openingWords(firstLine(text));
+  const heading = truncateHeading(firstLine(text));
   return { heading, line: firstLine(text.slice(heading.length)) };
 }

@@ -108,6 +108,7 @@ test.each([
     'The crossing took longer than',
     'anyone had promised.',
   ],
+  ['', '明日は東京に行く予定があるので、早く寝る', '明日は東京に行く予定があるの', 'で、早く寝る'],
   ['', '', 'Note — 12 Mar', ''],
 ])('title %j over %j is shown as %j, %j', (title, opening, heading, line) => {
   expect(headingOf({ title, opening, createdAt: new Date().toISOString() })).toEqual({

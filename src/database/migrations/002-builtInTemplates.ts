@@ -25,7 +25,7 @@ const TEMPLATES = [
     id: '5a71eaf0-0000-4000-8000-000000000004',
     name: 'To-do list',
     titlePattern: 'To-do — {date}',
-    body: '**Today**\n- [ ] \n\n**This week**\n- [ ] \n\n**Waiting on**\n- [ ] ',
+    body: '**Most important**\n- [ ] \n\n**Waiting on**\n- [ ] \n\n**To do**\n- [ ] ',
   },
   {
     id: '5a71eaf0-0000-4000-8000-000000000005',

@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   AchievementGrid,
   AppText,
@@ -15,6 +16,7 @@ import type { InsightReport } from '../../services';
 import { counted, formatNumber, formatTimeSpent, MINUTE_MS, nounFor } from '../../utils';
 
 const CHART_WEEKS = 8;
+const NARROW_SCREEN_WIDTH = 360;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 
 const WEEKLY_COUNTS: Record<string, (week: Week) => number> = {
@@ -30,11 +32,12 @@ function compareWeeks(weeks: readonly Week[]): Figure[] {
   });
 }
 
-function best(heading: string, name: string | undefined): ReactElement {
+function BestPeriodCard({ heading, name }: { heading: string; name?: string }): ReactElement {
+  const { width } = useWindowDimensions();
   return (
     <Card heading={heading} fills>
       <AppText
-        kind="headline"
+        kind={width < NARROW_SCREEN_WIDTH ? 'noteTitle' : 'headline'}
         color={name ? 'ink' : 'inkFaint'}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -88,8 +91,8 @@ export const InsightCards = memo(function InsightCards({
         <Figures figures={compareWeeks(weeks)} />
       </Card>
       <Stack isRow gap="md">
-        {best('Best weekday', WEEKDAYS[bestWeekdayOf(tally) ?? -1])}
-        {best('Best time', bestBandOf(tally)?.name)}
+        <BestPeriodCard heading="Best weekday" name={WEEKDAYS[bestWeekdayOf(tally) ?? -1]} />
+        <BestPeriodCard heading="Best time" name={bestBandOf(tally)?.name} />
       </Stack>
       <Card heading="Words per week" aside={`${formatNumber(tally.words)} in all`}>
         <WeekChart weeks={weeks.slice(-CHART_WEEKS)} />

@@ -44,34 +44,39 @@ export function signaturesAfter(
   );
 }
 
-/** Those of the candidates that hold every term. Unless `seesLocked`, a locked note has only its title. */
+/** Returns the notes of `seqs` that contain every term. Unless `seesLocked`, only a locked note's title is searched. */
 export async function confirmHits(
   sql: Sql,
-  candidates: readonly number[],
+  seqs: readonly number[],
   terms: readonly string[],
   seesLocked: boolean,
 ): Promise<SearchHit[]> {
-  const rows = await sql.all<{ seq: number; at: number | null; passages: string }>(
-    `WITH term AS MATERIALIZED (SELECT value AS text FROM json_each(?2))
-     SELECT e.seq, e.passages, (SELECT min(nullif(instr(e.words, text), 0)) FROM term) AS at
-     FROM json_each(?1) candidate CROSS JOIN searchEntries e ON e.seq = candidate.value
-     WHERE NOT EXISTS (
-       SELECT 1 FROM term WHERE NOT (
-         instr(e.title, text) OR (
-           (instr(e.tags, text) OR instr(e.words, text))
-           AND (?3 OR NOT (SELECT isLocked FROM notes WHERE seq = e.seq))
-         )
-       )
+  // `occurrence` is materialized, so that `words` is scanned once per note and term.
+  const rows = await sql.all<{ seq: number; firstOffset: number | null; passages: string }>(
+    `WITH occurrence AS MATERIALIZED (
+       SELECT candidate.key AS position, seq,
+         instr(title, term.value) AS titleOffset,
+         instr(tags, term.value) AS tagsOffset,
+         instr(words, term.value) AS wordsOffset
+       FROM json_each(?1) candidate CROSS JOIN searchEntries ON seq = candidate.value
+       CROSS JOIN json_each(?2) term
      )
-     ORDER BY candidate.rowid`,
-    [JSON.stringify(candidates), JSON.stringify(terms), Number(seesLocked)],
+     SELECT seq, min(nullif(wordsOffset, 0)) AS firstOffset,
+       (SELECT passages FROM searchEntries WHERE seq = o.seq) AS passages
+     FROM occurrence o GROUP BY position
+     HAVING min(titleOffset) OR (
+       min(titleOffset OR tagsOffset OR wordsOffset)
+       AND (?3 OR NOT (SELECT isLocked FROM notes WHERE seq = o.seq))
+     )
+     ORDER BY position`,
+    [JSON.stringify(seqs), JSON.stringify(terms), Number(seesLocked)],
   );
-  return rows.map(({ seq, at, passages }) => {
-    if (at === null) return { seq, start: 0, length: 0 };
-    const ends = JSON.parse(passages) as PassageEnd[];
-    const index = ends.findIndex(([inWords]) => inWords >= at);
-    const start = ends[index - 1]?.[1] ?? 0;
-    return { seq, start, length: ends[index]![1] - start };
+  return rows.map(({ seq, firstOffset, passages }) => {
+    if (firstOffset === null) return { seq, start: 0, length: 0 };
+    const passageEnds = JSON.parse(passages) as PassageEnd[];
+    const index = passageEnds.findIndex(([wordsOffset]) => wordsOffset >= firstOffset);
+    const start = passageEnds[index - 1]?.[1] ?? 0;
+    return { seq, start, length: passageEnds[index]![1] - start };
   });
 }
 

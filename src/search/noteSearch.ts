@@ -1,96 +1,95 @@
 import {
   confirmHits,
-  listSeqs,
-  signaturesAfter,
   summarizeHits,
   type Database,
   type PageRequest,
   type SearchHit,
 } from '../database';
 import { excerptAround, plainText, signatureTest } from '../text';
-import type { NoteSummary, Shelf, Sql } from '../types';
+import type { NoteSummary, Sql } from '../types';
+import { createCandidateIndex, type Candidate } from './candidates';
 
 export interface SearchRequest extends PageRequest {
-  /** Folded. A note must hold them all. */
+  /** Folded terms. A note matches if it contains all of them. */
   terms: readonly string[];
   seesLocked: boolean;
 }
 
 export interface NoteSearch {
-  /** Reads the signatures ahead of the first keystroke, letting other jobs in between. */
+  /** Loads the signatures before the first keystroke. */
   prepare(): Promise<void>;
   find(request: SearchRequest): Promise<NoteSummary[]>;
 }
 
-interface Catalogue {
-  key: string;
-  seqs: number[];
-  signatures: string[];
+interface ScanResult {
+  hits: SearchHit[];
+  /** The scanned list without the notes that are now known not to match. */
+  remainingCandidates: Candidate[];
 }
 
-const SIGNATURES_PER_READ = 1000;
+/** Filters `candidates` by signature and confirms them in SQLite, until the page is full. */
+async function scanCandidates(
+  sql: Sql,
+  candidates: Candidate[],
+  request: SearchRequest,
+): Promise<ScanResult> {
+  const { terms, seesLocked, after, limit } = request;
+  const mayMatch = signatureTest(terms);
+  const hits: SearchHit[] = [];
+  let nextIndex = after ? candidates.findIndex(({ seq }) => seq === after.seq) + 1 : 0;
+  const retained = candidates.slice(0, nextIndex);
 
-/**
- * Walks a shelf in list order and stops when the page is full. Signatures held in memory rule out
- * nearly every note that lacks a term, and SQLite confirms the rest.
- */
+  // The batch size doubles after each batch that false positives left short.
+  for (let factor = 1; hits.length < limit; factor *= 2) {
+    const batchSize = (limit - hits.length) * factor;
+    const batch = new Map<number, Candidate>();
+    for (; nextIndex < candidates.length && batch.size < batchSize; nextIndex += 1) {
+      const candidate = candidates[nextIndex]!;
+      if (mayMatch(candidate.signature)) batch.set(candidate.seq, candidate);
+    }
+    if (batch.size === 0) break;
+    for (const hit of await confirmHits(sql, [...batch.keys()], terms, seesLocked)) {
+      hits.push(hit);
+      retained.push(batch.get(hit.seq)!);
+    }
+  }
+  return {
+    hits: hits.slice(0, limit),
+    remainingCandidates: retained.concat(candidates.slice(nextIndex)),
+  };
+}
+
+/** True if every note that matches `terms` also matches `previousTerms`. */
+function isRefinement(terms: readonly string[], previousTerms: readonly string[]): boolean {
+  return previousTerms.every((previousTerm) => terms.some((term) => term.includes(previousTerm)));
+}
+
+/** A query that refines the previous one scans only the candidates that the previous one left. */
 export function createNoteSearch(db: Database): NoteSearch {
-  const signatureBySeq = new Map<number, string>();
-  let newestStamp = 0;
-  let catalogue: Catalogue | undefined;
+  const index = createCandidateIndex(db);
+  let previous: { key: string; terms: readonly string[]; candidates: Candidate[] } | undefined;
 
-  /** True while there may be more. */
-  async function readSignatures(sql: Sql): Promise<boolean> {
-    const rows = await signaturesAfter(sql, newestStamp, SIGNATURES_PER_READ);
-    for (const { stamp, seq, signature } of rows) {
-      signatureBySeq.set(seq, signature);
-      newestStamp = stamp;
-    }
-    return rows.length === SIGNATURES_PER_READ;
-  }
-
-  async function catalogueOf(sql: Sql, shelf: Shelf): Promise<Catalogue> {
-    const key = JSON.stringify([db.revision.getState(), shelf]);
-    if (catalogue?.key !== key) {
-      while (await readSignatures(sql));
-      const seqs = await listSeqs(sql, shelf);
-      catalogue = { key, seqs, signatures: seqs.map((seq) => signatureBySeq.get(seq)!) };
-    }
-    return catalogue;
-  }
-
-  async function findHits(
-    sql: Sql,
-    { shelf, terms, seesLocked, after, limit }: SearchRequest,
-  ): Promise<SearchHit[]> {
-    const { seqs, signatures } = await catalogueOf(sql, shelf);
-    const mayMatch = signatureTest(terms);
-    const hits: SearchHit[] = [];
-    let next = after ? seqs.indexOf(after.seq) + 1 : 0;
-    // Each round that falls short doubles the allowance for candidates that will not match.
-    for (let allowance = 1; hits.length < limit; allowance *= 2) {
-      const candidates: number[] = [];
-      const wanted = (limit - hits.length) * allowance;
-      for (; next < seqs.length && candidates.length < wanted; next += 1) {
-        if (mayMatch(signatures[next]!)) candidates.push(seqs[next]!);
-      }
-      if (candidates.length === 0) break;
-      hits.push(...(await confirmHits(sql, candidates, terms, seesLocked)));
-    }
-    return hits.slice(0, limit);
+  async function findHits(sql: Sql, request: SearchRequest): Promise<SearchHit[]> {
+    const { shelf, terms, seesLocked } = request;
+    const key = JSON.stringify([db.revision.getState(), shelf, seesLocked]);
+    const candidates =
+      previous?.key === key && isRefinement(terms, previous.terms)
+        ? previous.candidates
+        : await index.listCandidates(sql, shelf);
+    const { hits, remainingCandidates } = await scanCandidates(sql, candidates, request);
+    previous = { key, terms, candidates: remainingCandidates };
+    return hits;
   }
 
   return {
-    async prepare() {
-      while (await db.read(readSignatures));
-    },
+    prepare: index.preload,
     find: (request) =>
       db.read(async (sql) => {
         const hits = await findHits(sql, request);
         const rows = hits.length ? await summarizeHits(sql, hits) : [];
         return rows.map(({ passage, ...note }) => ({
           ...note,
-          // A term with emphasis markers in it is only in the text as it was typed.
+          // A term that contains emphasis markers occurs only in the raw passage.
           excerpt:
             excerptAround(plainText(passage), request.terms) ??
             excerptAround(passage, request.terms),

@@ -16,6 +16,9 @@ export interface SearchHit {
   length: number;
 }
 
+/** A list row, and the text of the passage with its first match. */
+export type MatchRow = NoteSummary & { passage: string };
+
 const ENTRY_COLUMNS = ['seq', 'title', 'tags', 'passages', 'words'] as const;
 
 export async function indexNotes(
@@ -51,6 +54,7 @@ export async function confirmHits(
   terms: readonly string[],
   seesLocked: boolean,
 ): Promise<SearchHit[]> {
+  if (seqs.length === 0) return [];
   // `occurrence` is materialized, so that `words` is scanned once per note and term.
   const rows = await sql.all<{ seq: number; firstOffset: number | null; passages: string }>(
     `WITH occurrence AS MATERIALIZED (
@@ -80,11 +84,9 @@ export async function confirmHits(
   });
 }
 
-export async function summarizeHits(
-  sql: Sql,
-  hits: readonly SearchHit[],
-): Promise<(NoteSummary & { passage: string })[]> {
-  const rows = await sql.all<Encoded<NoteSummary> & { passage: string }>(
+export async function summarizeHits(sql: Sql, hits: readonly SearchHit[]): Promise<MatchRow[]> {
+  if (hits.length === 0) return [];
+  const rows = await sql.all<Encoded<MatchRow>>(
     `SELECT ${SUMMARY}, substr(body, (hit.value ->> 'start') + 1, hit.value ->> 'length') AS passage
      FROM json_each(?) hit CROSS JOIN notes n ON n.seq = hit.value ->> 'seq' JOIN noteBodies USING (seq)
      ORDER BY hit.rowid`,

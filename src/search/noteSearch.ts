@@ -1,19 +1,8 @@
-import {
-  confirmHits,
-  summarizeHits,
-  type Database,
-  type PageRequest,
-  type SearchHit,
-} from '../database';
-import { excerptAround, plainText, signatureTest } from '../text';
+import type { Database, MatchRow } from '../database';
+import { excerptAround, fold, plainText } from '../text';
 import type { NoteSummary, Sql } from '../types';
-import { createCandidateIndex, type Candidate } from './candidates';
-
-export interface SearchRequest extends PageRequest {
-  /** Folded terms. A note matches if it contains all of them. */
-  terms: readonly string[];
-  seesLocked: boolean;
-}
+import { createCandidateIndex } from './candidates';
+import { scanPage, type ScanState, type SearchRequest } from './scan';
 
 export interface NoteSearch {
   /** Loads the signatures before the first keystroke. */
@@ -21,79 +10,45 @@ export interface NoteSearch {
   find(request: SearchRequest): Promise<NoteSummary[]>;
 }
 
-interface ScanResult {
-  hits: SearchHit[];
-  /** The scanned list without the notes that are now known not to match. */
-  remainingCandidates: Candidate[];
-}
-
-/** Filters `candidates` by signature and confirms them in SQLite, until the page is full. */
-async function scanCandidates(
-  sql: Sql,
-  candidates: Candidate[],
-  request: SearchRequest,
-): Promise<ScanResult> {
-  const { terms, seesLocked, after, limit } = request;
-  const mayMatch = signatureTest(terms);
-  const hits: SearchHit[] = [];
-  let nextIndex = after ? candidates.findIndex(({ seq }) => seq === after.seq) + 1 : 0;
-  const retained = candidates.slice(0, nextIndex);
-
-  // The batch size doubles after each batch that false positives left short.
-  for (let factor = 1; hits.length < limit; factor *= 2) {
-    const batchSize = (limit - hits.length) * factor;
-    const batch = new Map<number, Candidate>();
-    for (; nextIndex < candidates.length && batch.size < batchSize; nextIndex += 1) {
-      const candidate = candidates[nextIndex]!;
-      if (mayMatch(candidate.signature)) batch.set(candidate.seq, candidate);
-    }
-    if (batch.size === 0) break;
-    for (const hit of await confirmHits(sql, [...batch.keys()], terms, seesLocked)) {
-      hits.push(hit);
-      retained.push(batch.get(hit.seq)!);
-    }
-  }
-  return {
-    hits: hits.slice(0, limit),
-    remainingCandidates: retained.concat(candidates.slice(nextIndex)),
-  };
-}
-
 /** True if every note that matches `terms` also matches `previousTerms`. */
 function isRefinement(terms: readonly string[], previousTerms: readonly string[]): boolean {
   return previousTerms.every((previousTerm) => terms.some((term) => term.includes(previousTerm)));
 }
 
-/** A query that refines the previous one scans only the candidates that the previous one left. */
+/** True if `row` matches `terms` without a query. A locked note is always confirmed in SQLite. */
+function isReusable(row: MatchRow, terms: readonly string[]): boolean {
+  const foldedPassage = fold(row.passage);
+  return !row.isLocked && terms.every((term) => foldedPassage.includes(term));
+}
+
+function addExcerpt({ passage, ...note }: MatchRow, terms: readonly string[]): NoteSummary {
+  // A term that contains emphasis markers occurs only in the raw passage.
+  const excerpt = excerptAround(plainText(passage), terms) ?? excerptAround(passage, terms);
+  return { ...note, excerpt };
+}
+
+/** A query that refines the previous one starts from the previous candidates and rows. */
 export function createNoteSearch(db: Database): NoteSearch {
   const index = createCandidateIndex(db);
-  let previous: { key: string; terms: readonly string[]; candidates: Candidate[] } | undefined;
+  let previous: (ScanState & { key: string; terms: readonly string[] }) | undefined;
 
-  async function findHits(sql: Sql, request: SearchRequest): Promise<SearchHit[]> {
+  async function findPage(sql: Sql, request: SearchRequest): Promise<NoteSummary[]> {
     const { shelf, terms, seesLocked } = request;
     const key = JSON.stringify([db.revision.getState(), shelf, seesLocked]);
-    const candidates =
+    const initialState: ScanState =
       previous?.key === key && isRefinement(terms, previous.terms)
-        ? previous.candidates
-        : await index.listCandidates(sql, shelf);
-    const { hits, remainingCandidates } = await scanCandidates(sql, candidates, request);
-    previous = { key, terms, candidates: remainingCandidates };
-    return hits;
+        ? {
+            candidates: previous.candidates,
+            rows: previous.rows.filter((row) => isReusable(row, terms)),
+          }
+        : { candidates: await index.listCandidates(sql, shelf), rows: [] };
+    const state = await scanPage(sql, initialState, request);
+    previous = { ...state, key, terms };
+    return state.rows.map((row) => addExcerpt(row, terms));
   }
 
   return {
     prepare: index.preload,
-    find: (request) =>
-      db.read(async (sql) => {
-        const hits = await findHits(sql, request);
-        const rows = hits.length ? await summarizeHits(sql, hits) : [];
-        return rows.map(({ passage, ...note }) => ({
-          ...note,
-          // A term that contains emphasis markers occurs only in the raw passage.
-          excerpt:
-            excerptAround(plainText(passage), request.terms) ??
-            excerptAround(passage, request.terms),
-        }));
-      }),
+    find: (request) => db.read((sql) => findPage(sql, request)),
   };
 }

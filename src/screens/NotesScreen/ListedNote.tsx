@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { NoteRow, SwipeRow } from '../../components';
 import { useApp, useStack } from '../../hooks';
@@ -13,6 +14,7 @@ interface ListedNoteProps {
   today: Day;
 }
 
+/** Props are compared by value, because every reload of the list creates new row objects. */
 export const ListedNote = memo(function ListedNote({
   note,
   folder,
@@ -36,4 +38,4 @@ export const ListedNote = memo(function ListedNote({
       <NoteRow note={note} folder={folder} terms={terms} />
     </SwipeRow>
   );
-});
+}, isDeepEqual);

@@ -3,6 +3,7 @@ import { useAudioRecorder } from 'expo-audio';
 import { useMemo, type ReactElement } from 'react';
 import { App } from '../App';
 import { createRecorder, RECORDING_OPTIONS } from '../src/device/recorder';
+import { BaselineInput } from './browser/BaselineInput';
 import { createBrowserHost } from './browser/browserHost';
 import { switchableRecorder } from './browser/realMicrophone';
 import { Workbench } from './panel/Workbench';
@@ -29,7 +30,7 @@ function SimulatedSayleaf(): ReactElement {
   );
   return (
     <Workbench phone={phone}>
-      <App device={device} />
+      {location.hash === '#baseline-input' ? <BaselineInput /> : <App device={device} />}
     </Workbench>
   );
 }

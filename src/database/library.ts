@@ -3,7 +3,7 @@ import { IS_LISTED } from './noteRows';
 import { selectValue } from './statements';
 
 /** Counting stops here, so that its cost does not grow with the library. */
-export const HOLDINGS_CAP = 100;
+const MAX_ROW_COUNT = 100;
 
 const DELETE_BATCH_SIZE = 250;
 
@@ -25,7 +25,7 @@ export type Holdings = Record<keyof typeof COUNTED | 'longestSessionMs', number>
 export async function readHoldings(sql: Sql): Promise<Holdings> {
   const counts = Object.entries(COUNTED).map(
     ([name, rows]) =>
-      `(SELECT count(*) FROM (SELECT 1 FROM ${rows} LIMIT ${HOLDINGS_CAP})) AS ${name}`,
+      `(SELECT count(*) FROM (SELECT 1 FROM ${rows} LIMIT ${MAX_ROW_COUNT})) AS ${name}`,
   );
   const [holdings] = await sql.all<Holdings>(
     `SELECT ${counts.join(', ')}, coalesce((SELECT max(activeMs) FROM ${COUNTED.sessions}), 0) AS longestSessionMs`,

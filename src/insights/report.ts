@@ -3,7 +3,7 @@ import type { Day, Effort, Weekday } from '../types';
 import { shiftDay, weekdayOf } from '../utils';
 import { countsTowardStreak, HOUR_BANDS, type HourBand, type Tally } from './tally';
 
-export const HEATMAP_WEEKS = 26;
+const HEATMAP_WEEKS = 26;
 /** The words at which levels 2, 3 and 4 begin. Any day that counts has level 1. */
 const LEVEL_STEPS = [100, 500, 1000];
 
@@ -18,7 +18,7 @@ export interface Week extends Omit<Effort, 'letters'> {
   days: HeatDay[];
 }
 
-export function heatLevel(effort: Effort): number {
+function getHeatLevel(effort: Effort): number {
   return countsTowardStreak(effort)
     ? 1 + LEVEL_STEPS.filter((step) => effort.words >= step).length
     : 0;
@@ -40,7 +40,7 @@ export function weeksOf(
       .filter((day) => day <= today)
       .map((day) => {
         const effort = byDay.get(day) ?? NO_EFFORT;
-        return { ...effort, day, level: heatLevel(effort) };
+        return { ...effort, day, level: getHeatLevel(effort) };
       });
     const sum = (figure: keyof Effort): number =>
       days.reduce((total, day) => total + day[figure], 0);

@@ -14,7 +14,7 @@ export interface Drafts {
   saveAll(): Promise<void>;
 }
 
-export async function requireSaved(draft: Draft): Promise<void> {
+async function requireSaved(draft: Draft): Promise<void> {
   if (await draft.flush()) return;
   throw new Refusal(
     `${draft.getState().failure} Your text is kept while Sayleaf stays open, and it keeps trying.`,

@@ -25,7 +25,6 @@ export { default as forest } from 'lucide-react-native/icons/trees';
 export { default as forward } from 'lucide-react-native/icons/chevron-right';
 export { default as hideKeyboard } from 'lucide-react-native/icons/keyboard-off';
 export { default as hourglass } from 'lucide-react-native/icons/hourglass';
-export { default as info } from 'lucide-react-native/icons/info';
 export { default as italic } from 'lucide-react-native/icons/italic';
 export { default as language } from 'lucide-react-native/icons/languages';
 export { default as leaf } from 'lucide-react-native/icons/leaf';

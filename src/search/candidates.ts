@@ -1,7 +1,7 @@
 import { listSeqs, signaturesAfter, type Database } from '../database';
 import type { Shelf, Sql } from '../types';
 
-const SIGNATURE_BATCH_SIZE = 1000;
+const SIGNATURE_BATCH_SIZE = 250;
 
 export interface Candidate {
   seq: number;

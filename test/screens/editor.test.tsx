@@ -62,6 +62,15 @@ test('closing the tag sheet adds the tag that was typed', async () => {
   expect(button('Tag: exam')).toBeOnTheScreen();
 });
 
+test('the tag sheet closes while its tag is still being added', async () => {
+  await open();
+  await tap('New note', 'Blank', 'Add tag');
+  await type('New tag', 'exam');
+  fireEvent.press(button('Add'));
+  await tap('Close');
+  expect(button('Tag: exam')).toBeOnTheScreen();
+});
+
 test('the preview hides the body input from screen readers', async () => {
   await open();
   await tap('New note', 'Blank');

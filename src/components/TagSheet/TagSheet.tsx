@@ -22,7 +22,11 @@ export function TagSheet({ noteId, onClose }: Closable & { noteId: string }): Re
   const addTag = (name: string): Promise<void> => notes.addTag(noteId, name);
 
   async function addPendingTagAndClose(): Promise<void> {
-    if (pendingTag && !noteTags.includes(pendingTag)) await addTag(pendingTag);
+    if (pendingTag) {
+      // `noteTags` is stale while an earlier `addTag` call is still queued.
+      const note = await loadNote();
+      if (!note?.tags.includes(pendingTag)) await addTag(pendingTag);
+    }
     onClose();
   }
 

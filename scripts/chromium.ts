@@ -5,13 +5,13 @@ import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 import sirv from 'sirv';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-export function launchOptions(): LaunchOptions {
-  const onPath = (process.env.PATH ?? '')
+export function getLaunchOptions(): LaunchOptions {
+  const candidatePaths = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((folder: string) => NAMES.map((name) => path.join(folder, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
+    .flatMap((directory: string) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   if (!executablePath)
     throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
   return {

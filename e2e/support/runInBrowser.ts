@@ -2,7 +2,7 @@ import { chromium, type BrowserContextOptions } from '@playwright/test';
 import { mkdtempSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { launchOptions, serveWebBuild } from '../../scripts/chromium';
+import { getLaunchOptions, serveWebBuild } from '../../scripts/chromium';
 import { User } from './user';
 
 /** Runs `task` against the web build in a new Chromium profile, outside the test runner. */
@@ -13,7 +13,7 @@ export async function runInBrowser<Result>(
   const server = await serveWebBuild();
   const profileDirectory = mkdtempSync(path.join(os.tmpdir(), 'sayleaf-profile-'));
   const context = await chromium.launchPersistentContext(profileDirectory, {
-    ...launchOptions(),
+    ...getLaunchOptions(),
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     ...contextOptions,

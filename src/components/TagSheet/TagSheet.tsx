@@ -16,8 +16,9 @@ export function TagSheet({ noteId, onClose }: Closable & { noteId: string }): Re
   const loadNote = useCallback(() => reader.detail(noteId), [reader, noteId]);
   const noteTags = useLoaded(loadNote)?.tags ?? [];
   const pendingTag = tagNameOf(inputText);
+  const foldedQuery = fold(pendingTag);
   const suggestions = (useLoaded(reader.tagNames) ?? [])
-    .filter((name) => !noteTags.includes(name) && fold(name).includes(fold(pendingTag)))
+    .filter((name) => !noteTags.includes(name) && fold(name).includes(foldedQuery))
     .slice(0, MAX_SUGGESTIONS);
   const addTag = (name: string): Promise<void> => notes.addTag(noteId, name);
 

@@ -11,7 +11,7 @@ import {
   putNotes,
   type NoteToStore,
 } from '../database';
-import type { Sql } from '../types';
+import type { OnProgress, Sql } from '../types';
 import { inBatches } from '../utils';
 import type { Backup } from './format';
 import { joinLinks } from './joinLinks';
@@ -28,7 +28,7 @@ export type RestoreReport = Record<MergedNote['change'] | 'copies', number>;
 export interface RestoreOrder {
   mode: RestoreMode;
   newId(): string;
-  onProgress(fraction: number): void;
+  onProgress: OnProgress;
 }
 
 async function mergeNotes(

@@ -11,6 +11,7 @@ import { countUtf8Bytes } from '../text';
 import type {
   Achievement,
   Instant,
+  OnProgress,
   OutgoingFile,
   PortableSettings,
   Sql,
@@ -33,7 +34,7 @@ export interface BackupOrder {
   settings: PortableSettings;
   achievements: Achievement[];
   createFile: Transfers['create'];
-  onProgress(fraction: number): void;
+  onProgress: OnProgress;
   largestBytes?: number;
 }
 

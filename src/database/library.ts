@@ -1,4 +1,4 @@
-import type { Instant, NoteFacts, Sql } from '../types';
+import type { Instant, NoteFacts, OnProgress, Sql } from '../types';
 import { IS_LISTED } from './noteRows';
 import { selectValue } from './statements';
 
@@ -86,10 +86,7 @@ export function clearLibrary(sql: Sql): Promise<void> {
 }
 
 /** Notes are deleted in batches, so that `onProgress` is called regularly. */
-export async function clearEverything(
-  sql: Sql,
-  onProgress: (fraction: number) => void,
-): Promise<void> {
+export async function clearEverything(sql: Sql, onProgress: OnProgress): Promise<void> {
   const noteCount = await selectValue<number>(sql, 'SELECT count(*) FROM notes');
   for (let deletedCount = 0; deletedCount < noteCount; deletedCount += DELETE_BATCH_SIZE) {
     onProgress(deletedCount / noteCount);

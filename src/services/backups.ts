@@ -12,7 +12,7 @@ import {
   readSettings,
 } from '../database';
 import { awardAchievements, readStandings } from '../insights';
-import type { Instant } from '../types';
+import type { Instant, OnProgress } from '../types';
 import { DAY_MS, instantNow } from '../utils';
 import type { Core } from './core';
 import type { Habits } from './habits';
@@ -20,8 +20,6 @@ import { unlockLibrary } from './library';
 import { offerFile } from './noteSharing';
 
 const REMINDER_DAYS = 30;
-
-type OnProgress = (fraction: number) => void;
 
 export interface ExportReport {
   notes: number;

@@ -1,10 +1,11 @@
 import { clearEverything, purgeRecordings } from '../database';
+import type { OnProgress } from '../types';
 import type { Core } from './core';
 
 /** What touches every note at once. Each says whether it went ahead. */
 export interface Library {
   changeLockTimeout(seconds: number): Promise<boolean>;
-  deleteEverything(onProgress: (fraction: number) => void): Promise<boolean>;
+  deleteEverything(onProgress: OnProgress): Promise<boolean>;
 }
 
 /** Asks for an unlock if any note is locked. */

@@ -3,6 +3,9 @@ import type { Recognizer } from './speech';
 
 export type Unsubscribe = () => void;
 
+/** `fraction` is the completed share of the operation, from 0 to 1. */
+export type OnProgress = (fraction: number) => void;
+
 /** State that can be read and watched. A zustand store is one. */
 export interface Observable<State> {
   getState(): State;
